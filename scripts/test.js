@@ -1,0 +1,42 @@
+// Usage: test.js [layer [arguments for its runner]]
+import { installBrowser } from './lib/browser.js';
+import { startEmulators } from './lib/emulators.js';
+import { testStack } from './lib/localStack.js';
+import { exitWith, requireFreePort } from './lib/preflight.js';
+import { run } from './lib/run.js';
+import { buildWeb, serveWeb } from './lib/web.js';
+
+const [onlyLayer, ...args] = process.argv.slice(2);
+const stack = testStack();
+
+const jest = (projects, ...flags) =>
+  run(['jest', ...args, ...flags, '--selectProjects', ...projects], stack.env);
+
+async function withEmulators(test) {
+  const emulators = await startEmulators(stack);
+  return test().finally(emulators.stop);
+}
+
+async function playwright() {
+  await requireFreePort(stack.ports.web);
+  const env = { ...stack.env, CHROMIUM_PATH: await installBrowser() };
+  await buildWeb(stack);
+  await serveWeb(stack);
+  return withEmulators(() => run(['playwright', 'test', ...args], env));
+}
+
+const layers = {
+  unit: () => jest(['unit']),
+  components: () => jest(['ios', 'android']),
+  rules: () => withEmulators(() => jest(['rules'], '--runInBand')),
+  backend: () => withEmulators(() => jest(['backend'], '--runInBand')),
+  e2e: playwright,
+};
+
+if (onlyLayer && !layers[onlyLayer]) exitWith(`Choose a layer: ${Object.keys(layers).join(', ')}.`);
+
+for (const layer of onlyLayer ? [onlyLayer] : Object.keys(layers)) {
+  console.log(`\nRunning the ${layer} tests…`);
+  if (!(await layers[layer]())) exitWith(`The ${layer} tests failed.`);
+}
+process.exit(0);
