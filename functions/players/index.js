@@ -1,0 +1,2 @@
+export { createProfile } from './createProfile.js';
+export { updateProfile } from './updateProfile.js';
