@@ -1,0 +1,200 @@
+rules_version = '2';
+
+// Only a document's owner can write it. Everything else is the server's, and whatever is not
+// listed here is denied. Each limit repeats a constant in functions/domain, and a test holds the
+// two together.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function pathTo(collection, id) {
+      return /databases/$(database)/documents/$(collection)/$(id);
+    }
+
+    // The account goes first when a player is deleted, while their token may live on.
+    function isPlayer() {
+      return request.auth != null && exists(pathTo('accounts', request.auth.uid));
+    }
+
+    function callerId() {
+      return get(pathTo('accounts', request.auth.uid)).data.playerId;
+    }
+
+    function isCaller(playerId) {
+      return isPlayer() && playerId == callerId();
+    }
+
+    function isAmong(playerIds) {
+      return isPlayer() && callerId() in playerIds;
+    }
+
+    function incoming() {
+      return request.resource.data;
+    }
+
+    function hasFields(required, optional) {
+      return incoming().keys().hasAll(required)
+        && incoming().keys().hasOnly(required.concat(optional));
+    }
+
+    function isUnset(field) {
+      return incoming().get(field, null) == null;
+    }
+
+    function isCreatedNow() {
+      return incoming().createdAt == request.time;
+    }
+
+    function isText(value, minLength, maxLength) {
+      return value is string && value.size() >= minLength && value.size() <= maxLength;
+    }
+
+    function isWhole(value, least, most) {
+      return value is int && value >= least && value <= most;
+    }
+
+    function isUuid(value) {
+      return value is string && value.matches('[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}');
+    }
+
+    function teamSizes() {
+      return { '1v1': 1, '2v2': 2, '3v3': 3, '4v4': 4, '5v5': 5 };
+    }
+
+    function hasBlocked(blockerId, blockedId) {
+      return exists(pathTo('blocks', blockerId + '_' + blockedId));
+    }
+
+    // Players
+
+    match /accounts/{authId} {
+      allow get: if request.auth != null && request.auth.uid == authId;
+    }
+
+    match /players/{playerId} {
+      allow get: if isPlayer();
+      allow update: if isCaller(playerId)
+        && incoming().diff(resource.data).affectedKeys().hasOnly(['photoUrl'])
+        && (incoming().photoUrl == null || isText(incoming().photoUrl, 1, 2048));
+    }
+
+    match /settings/{playerId} {
+      allow get: if isCaller(playerId);
+      allow create, update: if isCaller(playerId)
+        && hasFields(['notifications'], [])
+        && incoming().notifications is bool;
+    }
+
+    match /notifications/{notificationId} {
+      allow read: if isCaller(resource.data.playerId);
+    }
+
+    // A follow or a block: the caller's own tie to one other player.
+    function isOwnTie(tieId, fromField, toField) {
+      let otherId = incoming()[toField];
+      return isCaller(incoming()[fromField])
+        && hasFields([fromField, toField, 'createdAt'], [])
+        && isCreatedNow()
+        && tieId == callerId() + '_' + otherId
+        && otherId != callerId()
+        && exists(pathTo('players', otherId));
+    }
+
+    match /follows/{followId} {
+      allow read: if isPlayer();
+      allow create: if isOwnTie(followId, 'followerId', 'followeeId')
+        && !hasBlocked(incoming().followeeId, callerId());
+      allow delete: if isCaller(followId.split('_')[0]);
+    }
+
+    match /blocks/{blockId} {
+      allow get, delete: if isCaller(blockId.split('_')[0]);
+      allow list: if isCaller(resource.data.blockerId);
+      allow create: if isOwnTie(blockId, 'blockerId', 'blockedId');
+    }
+
+    // Games
+
+    function playsIn(game) {
+      return isAmong(game.teamA) || isAmong(game.teamB);
+    }
+
+    function hasFullTeams(game) {
+      let size = teamSizes()[game.mode];
+      return game.teamA is list && game.teamA.size() == size
+        && game.teamB is list && game.teamB.size() == size
+        && game.teamA.concat(game.teamB).toSet().size() == 2 * size
+        && game.teamA.concat(game.teamB).join(',').matches('[0-9a-fA-F-]{36}(,[0-9a-fA-F-]{36})*')
+        && game.teamA.concat(game.teamB).join('').size() == 2 * size * 36;
+    }
+
+    function hasWinner(game) {
+      return isWhole(game.scoreA, 0, 200) && isWhole(game.scoreB, 0, 200)
+        && game.scoreA != game.scoreB;
+    }
+
+    function isRecent(playedAt) {
+      return playedAt is timestamp
+        && playedAt >= request.time - duration.value(30, 'd')
+        && playedAt <= request.time + duration.value(10, 'm');
+    }
+
+    match /games/{gameId} {
+      allow read: if isPlayer() && (
+        resource.data.status == 'Verified'
+        || isCaller(resource.data.submittedBy)
+        || playsIn(resource.data)
+      );
+      allow create: if isCaller(incoming().submittedBy)
+        && isUuid(gameId)
+        && hasFields(
+          ['mode', 'submittedBy', 'teamA', 'teamB', 'scoreA', 'scoreB', 'playedAt', 'status', 'createdAt'],
+          ['courtName', 'correctionOf']
+        )
+        && incoming().status == 'Pending'
+        && isCreatedNow()
+        && isAmong(incoming().teamA)
+        && hasFullTeams(incoming())
+        && hasWinner(incoming())
+        && isRecent(incoming().playedAt)
+        && (isUnset('courtName') || isText(incoming().courtName, 0, 60))
+        && (isUnset('correctionOf') || isUuid(incoming().correctionOf));
+
+      match /notes/{noteId} {
+        allow read: if playsIn(get(pathTo('games', gameId)).data);
+      }
+    }
+
+    function wereOpponents(game, oneId, otherId) {
+      return game.status == 'Verified' && (
+        (oneId in game.teamA && otherId in game.teamB)
+        || (oneId in game.teamB && otherId in game.teamA)
+      );
+    }
+
+    match /sportsmanshipRatings/{ratingId} {
+      allow read: if isCaller(resource.data.raterId);
+      allow create: if isCaller(incoming().raterId)
+        && hasFields(['gameId', 'raterId', 'rateeId', 'stars'], [])
+        && ratingId == [incoming().gameId, callerId(), incoming().rateeId].join('_')
+        && isWhole(incoming().stars, 1, 5)
+        && wereOpponents(get(pathTo('games', incoming().gameId)).data, callerId(), incoming().rateeId);
+    }
+
+    // Ratings
+
+    match /modeRatings/{ratingId} {
+      allow get: if isPlayer();
+    }
+
+    match /ratingChanges/{changeId} {
+      allow read: if isPlayer();
+    }
+
+    // Chat
+
+    // Highlights
+
+    // Schedule
+
+    // Tournaments and money
+  }
+}
