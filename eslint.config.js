@@ -40,12 +40,22 @@ const noFirebase = {
   group: ['firebase/*', '**/lib/firebase.js', '**/lib/firestore.js'],
   message: "Reach Firebase through the feature's api.js.",
 };
-const noScreens = { regex: '\\w+Screen\\.js$', message: 'Only navigation/ imports screens.' };
+const noScreens = {
+  regex: '/[A-Z]\\w*Screen\\.js$',
+  caseSensitive: true,
+  message: 'Only navigation/ imports screens.',
+};
 const noServer = {
   regex: '^(zod|luxon|@basketball/functions/(?!domain/))',
   message: 'This stays on the server.',
 };
-const forbid = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
+const noWholeLibrary = {
+  regex: '^(date-fns|@expo/vector-icons|@expo-google-fonts/\\w+)$',
+  message: 'Import one module: the bundler keeps everything that an import reaches.',
+};
+const forbid = (...patterns) => ({
+  'no-restricted-imports': ['error', { patterns: [noWholeLibrary, ...patterns] }],
+});
 
 export default defineConfig([
   globalIgnores(['dist', '.local', '.expo', 'test-results']),

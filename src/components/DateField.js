@@ -1,0 +1,35 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { Platform, StyleSheet } from 'react-native';
+import { formatDay, formatTime } from '../lib/format.js';
+import { colors, size } from '../theme/tokens.js';
+import { Field, FieldButton } from './Field.js';
+
+/**
+ * Changes the date or the time of day of `value`, as `mode` says, and keeps the other. They are two
+ * fields because Android has no picker for both.
+ */
+export function DateField({ label, mode, value, onChange, error, hint, fill }) {
+  const picker = { mode, value, onValueChange: (_event, picked) => onChange(picked) };
+  return (
+    <Field label={label} error={error} hint={hint} fill={fill}>
+      {Platform.OS === 'ios' ? (
+        <DateTimePicker
+          {...picker}
+          accessibilityLabel={label}
+          themeVariant="dark"
+          accentColor={colors.accent}
+          style={styles.compact}
+        />
+      ) : (
+        <FieldButton
+          label={label}
+          value={mode === 'date' ? formatDay(value) : formatTime(value)}
+          icon={mode === 'date' ? 'calendar-outline' : 'time-outline'}
+          onPress={() => DateTimePickerAndroid.open(picker)}
+        />
+      )}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({ compact: { alignSelf: 'flex-start', minHeight: size.target } });

@@ -1,0 +1,37 @@
+import { FlatList, StyleSheet } from 'react-native';
+import { space } from '../theme/tokens.js';
+import { Unanswered } from './States.js';
+
+const rowsOf = (data) => data?.pages?.flatMap(({ rows }) => rows) ?? data;
+
+/**
+ * A virtualised list of a query's rows, with its loading, empty, error and offline states. An
+ * infinite query's pages are `{ rows }`, and scrolling loads the next. Other props are FlatList's.
+ */
+export function QueryList({
+  query,
+  rows = rowsOf(query.data),
+  renderRow,
+  empty,
+  gap = 'md',
+  ...props
+}) {
+  const loadMore = () => {
+    if (query.hasNextPage && !query.isFetchingNextPage) query.fetchNextPage();
+  };
+  return (
+    <FlatList
+      data={rows}
+      renderItem={({ item, index }) => renderRow(item, index)}
+      ListEmptyComponent={query.data === undefined ? <Unanswered query={query} /> : empty}
+      ListFooterComponent={query.hasNextPage ? <Unanswered query={query} /> : null}
+      onEndReached={loadMore}
+      onEndReachedThreshold={0.3}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, { gap: space[gap] }]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ content: { padding: space.lg, paddingTop: space.sm } });

@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+import { size, space } from '../theme/tokens.js';
+import { Icon } from './Icon.js';
+import { Stack } from './Stack.js';
+import { Text } from './Text.js';
+import { Touchable } from './Touchable.js';
+
+/** One line of a list or a menu. A row with `onPress` is one button, so it holds no others. */
+export function Row({ icon, left, title, detail, right, tone, onPress, style, ...props }) {
+  const Line = onPress ? Touchable : View;
+  return (
+    <Line onPress={onPress} style={[styles.row, style]} {...props}>
+      {icon ? <Icon name={icon} tone={tone ?? 'accent'} /> : left}
+      <Stack gap="none" fill>
+        <Text variant="heading" tone={tone}>
+          {title}
+        </Text>
+        {Boolean(detail) && (
+          <Text variant="caption" tone="muted">
+            {detail}
+          </Text>
+        )}
+      </Stack>
+      {right}
+    </Line>
+  );
+}
+
+/** A row that leads to another screen. */
+export const LinkRow = (props) => (
+  <Row right={<Icon name="chevron-forward" tone="muted" size={size.iconSmall} />} {...props} />
+);
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: size.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.sm,
+  },
+});

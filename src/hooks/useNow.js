@@ -1,0 +1,12 @@
+import { MINUTE } from '@basketball/functions/domain/time.js';
+import { useEffect, useState } from 'react';
+
+/** The time, refreshed often enough for countdowns and "5 minutes ago". */
+export function useNow(interval = MINUTE / 2) {
+  const [now, setNow] = useState(Date.now);
+  useEffect(() => {
+    const timer = setInterval(() => setNow(Date.now()), interval);
+    return () => clearInterval(timer);
+  }, [interval]);
+  return now;
+}
