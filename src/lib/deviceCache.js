@@ -1,0 +1,33 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { persistQueryClient } from '@tanstack/react-query-persist-client';
+import { accountStorage } from './accountStorage.js';
+import { queryClient } from './queryClient.js';
+
+// Android cannot read a stored value of more than 2 MB.
+const MAX_QUERIES = 400;
+
+function serializeNewest({ clientState, ...cache }) {
+  const queries = [...clientState.queries]
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .slice(0, MAX_QUERIES)
+    // An answer stays good when a later refresh fails.
+    .map((query) => ({ ...query, state: { ...query.state, status: 'success', error: null } }));
+  return JSON.stringify({ ...cache, clientState: { queries, mutations: [] } });
+}
+
+/** Fills the query cache from a player's saved answers, and keeps saving. Returns `[stop, filled]`. */
+export function openDeviceCache(playerId) {
+  queryClient.clear();
+  return persistQueryClient({
+    queryClient,
+    maxAge: Infinity,
+    persister: createAsyncStoragePersister({
+      key: 'cache',
+      storage: accountStorage(playerId),
+      serialize: serializeNewest,
+    }),
+    dehydrateOptions: {
+      shouldDehydrateQuery: ({ meta, state }) => meta?.keptOnDevice && state.data !== undefined,
+    },
+  });
+}
