@@ -1,12 +1,4 @@
 import anyAscii from 'any-ascii';
-import countryData from 'country-region-data/data.json' with { type: 'json' };
-
-const asPlace = (code, name) => ({ code: code ?? name, name });
-
-export const COUNTRIES = countryData.map(({ countryShortCode, countryName, regions }) => ({
-  ...asPlace(countryShortCode, countryName),
-  states: regions.map(({ shortCode, name }) => asPlace(shortCode, name)),
-}));
 
 /** The same for place names that differ only in case, accents, punctuation or spaces. */
 export const placeKey = (name) =>

@@ -1,5 +1,6 @@
 import { MAX_LENGTH } from './limits.js';
-import { COUNTRIES, findPlace, placeKey } from './places.js';
+import { COUNTRIES } from './countries.js';
+import { findPlace, placeKey } from './places.js';
 
 test.each([
   ['St. Louis', 'st louis'],

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { MAX_LENGTH } from '../domain/limits.js';
 import { NAME_LENGTH, nameProblem } from '../domain/names.js';
-import { COUNTRIES, findPlace, placeKey } from '../domain/places.js';
+import { COUNTRIES } from '../domain/countries.js';
+import { findPlace, placeKey } from '../domain/places.js';
 import { cleanLine } from '../domain/text.js';
 import { invalid } from '../lib/refusals.js';
 import { latitude, line, longitude } from '../lib/schemas.js';

@@ -1,0 +1,9 @@
+import { useFonts } from 'expo-font';
+import { AuthGate } from './navigation/AuthGate.js';
+import { AppFrame } from './src/components/AppFrame.js';
+import { fontFiles } from './src/theme/fontFiles.js';
+
+export function App() {
+  const [hasFonts, fontError] = useFonts(fontFiles);
+  return <AppFrame>{(hasFonts || fontError) && <AuthGate />}</AppFrame>;
+}
