@@ -1,6 +1,7 @@
 // Usage: test.js [layer [arguments for its runner]]
 import { installBrowser } from './lib/browser.js';
 import { startEmulators } from './lib/emulators.js';
+import { checkIndexes } from './lib/indexes.js';
 import { testStack } from './lib/localStack.js';
 import { exitWith, requireFreePort } from './lib/preflight.js';
 import { run } from './lib/run.js';
@@ -14,15 +15,16 @@ const jest = (projects, ...flags) =>
 
 async function withEmulators(test) {
   const emulators = await startEmulators(stack);
-  return test().finally(emulators.stop);
+  const outcomes = [await test(), await checkIndexes(stack)];
+  await emulators.stop();
+  return outcomes.every(Boolean);
 }
 
 async function playwright() {
   await requireFreePort(stack.ports.web);
-  const env = { ...stack.env, CHROMIUM_PATH: await installBrowser() };
-  await buildWeb(stack);
-  await serveWeb(stack);
-  return withEmulators(() => run(['playwright', 'test', ...args], env));
+  await installBrowser();
+  const serving = buildWeb(stack).then(() => serveWeb(stack));
+  return withEmulators(() => serving.then(() => run(['playwright', 'test', ...args], stack.env)));
 }
 
 const layers = {

@@ -37,6 +37,7 @@ export function localStack({ defaultOffset = 0, host = LOOPBACK } = {}) {
       GCLOUD_PROJECT: PROJECT_ID,
       FIRESTORE_EMULATOR_HOST: `${LOOPBACK}:${firestore.port}`,
       FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK}:${auth.port}`,
+      FIREBASE_EMULATOR_HUB: `${LOOPBACK}:${hub.port}`,
       EXPO_PUBLIC_EMULATORS: JSON.stringify({ host, ...ports }),
     },
   };
