@@ -1,1 +1,3 @@
-export {};
+export { deliverMessage } from './deliverMessage.js';
+export { leaveGroup, renameGroup } from './groups.js';
+export { createGroup, openConversation } from './start.js';
