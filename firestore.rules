@@ -191,7 +191,99 @@ service cloud.firestore {
 
     // Chat
 
+    // A direct conversation's id names its pair, who may look at it before it exists.
+    function isInPair(conversationId) {
+      return conversationId.split('_').size() == 2 && isAmong(conversationId.split('_'));
+    }
+
+    function conversationAt(conversationId) {
+      return get(pathTo('conversations', conversationId)).data;
+    }
+
+    function canWriteIn(conversation) {
+      let ids = conversation.memberIds;
+      return isAmong(ids) && (
+        conversation.type == 'group'
+        || (ids.size() == 2 && !hasBlocked(ids[0], ids[1]) && !hasBlocked(ids[1], ids[0]))
+      );
+    }
+
+    match /conversations/{conversationId} {
+      allow read: if isAmong(resource.data.memberIds);
+
+      match /messages/{messageId} {
+        allow read: if isInPair(conversationId) || isAmong(conversationAt(conversationId).memberIds);
+        allow create: if isCaller(incoming().senderId)
+          && isUuid(messageId)
+          && hasFields(['senderId', 'text', 'createdAt'], [])
+          && isCreatedNow()
+          && isText(incoming().text, 1, 2000)
+          && incoming().text.trim() != ''
+          && canWriteIn(conversationAt(conversationId));
+      }
+    }
+
+    function hasKnownWallpaper() {
+      return isUnset('wallpaper') || incoming().wallpaper in ['hardwood', 'blacktop', 'net', 'sunset'];
+    }
+
+    // A write that arrives late must not mark as read, or hide, a message that came after it.
+    function statusCoversLastMessage(entry) {
+      return (entry.status == 'read' && entry.readAt >= entry.lastMessageAt)
+        || (entry.status == 'hidden' && entry.clearedAt >= entry.lastMessageAt);
+    }
+
+    function isOwnViewChange(changed) {
+      return changed.hasOnly(['wallpaper', 'readAt', 'clearedAt', 'status'])
+        && hasKnownWallpaper()
+        && incoming().get('readAt', 0) is number
+        && incoming().get('clearedAt', 0) is number
+        && (!changed.hasAny(['status']) || statusCoversLastMessage(incoming()));
+    }
+
+    match /players/{playerId}/inbox/{conversationId} {
+      allow read: if isCaller(playerId);
+      allow create: if isCaller(playerId)
+        && isInPair(conversationId)
+        && hasFields(['wallpaper'], [])
+        && hasKnownWallpaper();
+      allow update: if isCaller(playerId)
+        && isOwnViewChange(incoming().diff(resource.data).affectedKeys());
+    }
+
     // Highlights
+
+    match /highlights/{highlightId} {
+      allow get, delete: if isPlayer() && resource == null;
+      allow read: if isPlayer() && resource.data.hidden == false;
+      allow read, delete: if isCaller(resource.data.ownerId);
+      allow create: if isCaller(incoming().ownerId)
+        && isUuid(highlightId)
+        && hasFields(
+          ['ownerId', 'mediaUrl', 'mediaType', 'caption', 'reportCount', 'hidden', 'createdAt'],
+          []
+        )
+        && isCreatedNow()
+        && isText(incoming().mediaUrl, 1, 2048)
+        && incoming().mediaType in ['image', 'video']
+        && isText(incoming().caption, 0, 200)
+        && isWhole(incoming().reportCount, 0, 0)
+        && incoming().hidden == false;
+    }
+
+    function canReport(highlight) {
+      return !highlight.hidden && highlight.ownerId != callerId();
+    }
+
+    match /highlightReports/{reportId} {
+      allow get: if isCaller(reportId.split('_')[1]);
+      allow create: if isCaller(incoming().reporterId)
+        && hasFields(['highlightId', 'reporterId', 'reason', 'createdAt'], [])
+        && reportId == incoming().highlightId + '_' + callerId()
+        && isCreatedNow()
+        && isText(incoming().reason, 0, 500)
+        && canReport(get(pathTo('highlights', incoming().highlightId)).data);
+    }
 
     // Schedule
 
