@@ -1,6 +1,5 @@
 import { roundCoordinate } from '@basketball/functions/domain/position.js';
 import { MINUTE } from '@basketball/functions/domain/time.js';
-import { useQuery } from '@tanstack/react-query';
 import * as Location from 'expo-location';
 import pTimeout from 'p-timeout';
 import { refusal } from '../../lib/errors.js';
@@ -28,8 +27,8 @@ export async function askForPosition() {
 }
 
 /** The device's `{ lat, lng }` to about 1 km, or null without permission or a fix. Never prompts. */
-export const usePosition = () =>
-  useQuery({
+export const currentPosition = () =>
+  queryClient.fetchQuery({
     queryKey: QUERY_KEY,
     networkMode: 'always',
     staleTime: MINUTE,
