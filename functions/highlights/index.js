@@ -1,1 +1,1 @@
-export {};
+export { countHighlightReports } from './countHighlightReports.js';

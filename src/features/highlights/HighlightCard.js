@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button.js';
+import { Card } from '../../components/Card.js';
+import { ConfirmSheet } from '../../components/ConfirmSheet.js';
+import { Notice } from '../../components/Notice.js';
+import { Inline, Stack } from '../../components/Stack.js';
+import { Text } from '../../components/Text.js';
+import { formatDayAndTime } from '../../lib/format.js';
+import { useMyId } from '../../lib/session.js';
+import { shareLink } from '../../lib/share';
+import { showError } from '../../lib/toast.js';
+import { MediaStore } from '../../services/MediaStore.js';
+import { space } from '../../theme/tokens.js';
+import { usePlayerName } from '../players/labels.js';
+import { PlayerRow } from '../players/PlayerRow.js';
+import { deleteHighlight } from './api.js';
+import { Media } from './Media.js';
+import { ReportSheet } from './ReportSheet.js';
+
+export function HighlightCard({ highlight }) {
+  const { id, ownerId, mediaUrl, mediaType, caption, hidden, createdAt } = highlight;
+  const { t } = useTranslation('highlights');
+  const navigation = useNavigation();
+  const [isAsking, setIsAsking] = useState(false);
+  const name = usePlayerName(ownerId);
+  const isMine = ownerId === useMyId();
+  const share = () => shareLink(`highlights/${id}`, t('shareMessage', { name })).catch(showError);
+  const close = () => setIsAsking(false);
+
+  return (
+    <Card role="article" style={styles.card}>
+      <Stack gap="sm">
+        <PlayerRow
+          playerId={ownerId}
+          detail={formatDayAndTime(createdAt)}
+          onPress={() => navigation.navigate('Profile', { playerId: ownerId })}
+        />
+        {hidden && <Notice tone="warning" message={t('hiddenNotice')} />}
+        <Media uri={MediaStore.sourceOf(mediaUrl)} type={mediaType} />
+        {Boolean(caption) && <Text>{caption}</Text>}
+        <Inline spread wrap>
+          <Button
+            kind="link"
+            icon="share-outline"
+            label={t('share')}
+            disabled={hidden}
+            onPress={share}
+          />
+          <Button
+            kind="link"
+            icon={isMine ? 'trash-outline' : 'flag-outline'}
+            label={t(isMine ? 'delete' : 'report.open')}
+            onPress={() => setIsAsking(true)}
+          />
+        </Inline>
+      </Stack>
+      {isAsking && !isMine && <ReportSheet highlightId={id} onClose={close} />}
+      {isAsking && isMine && (
+        <ConfirmSheet
+          title={t('remove.title')}
+          message={t('remove.warning')}
+          confirmLabel={t('delete')}
+          onConfirm={() => deleteHighlight(highlight)}
+          onClose={close}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { paddingVertical: space.sm } });
