@@ -1,19 +1,21 @@
 import { DarkTheme } from '@react-navigation/native';
-import { MD3DarkTheme, configureFonts } from 'react-native-paper';
+import { configureFonts } from 'react-native-paper';
 import { colors, fonts, radius } from './tokens.js';
 
+// Not built on Paper's own dark theme: importing that brings the whole library into the bundle.
 export const paperTheme = {
-  ...MD3DarkTheme,
+  dark: true,
   roundness: radius.field,
   fonts: configureFonts({ config: { fontFamily: fonts.regular } }),
   colors: {
-    ...MD3DarkTheme.colors,
     primary: colors.accent,
     onPrimary: colors.onAccent,
     background: colors.graphite,
     surface: colors.raised,
     onSurface: colors.text,
     onSurfaceVariant: colors.muted,
+    surfaceDisabled: colors.hairline,
+    onSurfaceDisabled: colors.muted,
     inverseSurface: colors.graphite,
     inverseOnSurface: colors.text,
     inversePrimary: colors.accent,
