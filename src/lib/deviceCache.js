@@ -4,11 +4,16 @@ import { accountStorage } from './accountStorage.js';
 import { queryClient } from './queryClient.js';
 
 // Android cannot read a stored value of more than 2 MB.
-const MAX_QUERIES = 400;
+const MAX_QUERIES = 800;
+
+const lastUsed = ({ queryHash, state }) =>
+  queryClient.getQueryCache().get(queryHash)?.isActive()
+    ? Number.MAX_SAFE_INTEGER
+    : state.dataUpdatedAt;
 
 function serializeNewest({ clientState, ...cache }) {
   const queries = [...clientState.queries]
-    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .sort((a, b) => lastUsed(b) - lastUsed(a))
     .slice(0, MAX_QUERIES)
     // An answer stays good when a later refresh fails.
     .map((query) => ({ ...query, state: { ...query.state, status: 'success', error: null } }));
