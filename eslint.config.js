@@ -73,7 +73,10 @@ export default defineConfig([
     settings: { 'import/resolver': { typescript: { extensions: ['.js', '.json'] } } },
   },
   { files: ['src/**'], ignores: ['**/*.test.js'], rules: forbid(noFirebase, noScreens, noServer) },
-  { files: ['src/lib/**', 'src/features/*/{api,*Api}.js'], rules: forbid(noScreens, noServer) },
+  {
+    files: ['src/{lib,services}/**', 'src/features/*/{api,*Api}.js'],
+    rules: forbid(noScreens, noServer),
+  },
   {
     files: ['functions/domain/**'],
     rules: forbid({ group: ['firebase*', 'react*', 'node:*'], message: 'The domain stays pure.' }),

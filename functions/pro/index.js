@@ -1,1 +1,2 @@
-export {};
+export { lapsePro } from './lapsePro.js';
+export { redeemReceipt } from './redeemReceipt.js';

@@ -19,6 +19,8 @@ describeAccess('accounts', {
 });
 
 describeAccess('names', { path: 'names/abc', data: { playerId: OWNER } });
+describeAccess('purchases', { path: 'purchases/abc', data: { playerId: OWNER } });
+describeAccess('deletions', { path: 'deletions/owner', data: { playerId: OWNER } });
 
 describeAccess('a collection with no rule', {
   path: `unlisted/${OWNER}`,

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen.js';
 import { useMe } from '../players/api.js';
 import { nameOf } from '../players/labels.js';
+import { AdSlot } from '../pro/AdSlot.js';
 import { QuoteTicker } from './QuoteTicker.js';
 
 export function HomeScreen() {
@@ -10,6 +11,7 @@ export function HomeScreen() {
   return (
     <Screen title={t('greeting')} subtitle={nameOf(me)}>
       <QuoteTicker />
+      <AdSlot />
     </Screen>
   );
 }
