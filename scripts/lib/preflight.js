@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
+import { networkInterfaces } from 'node:os';
 import { execa } from 'execa';
 import { LOOPBACK } from './localStack.js';
 
@@ -24,4 +25,15 @@ export async function requireFreePort(port) {
     ),
   );
   await once(probe.close(), 'close');
+}
+
+export function requireLanAddress() {
+  const lan = Object.values(networkInterfaces())
+    .flat()
+    .find(({ family, internal }) => family === 'IPv4' && !internal);
+  return (
+    process.env.LAN_ADDRESS ??
+    lan?.address ??
+    exitWith("This computer is on no network: join the phone's Wi-Fi, and try again.")
+  );
 }
