@@ -16,8 +16,11 @@ export function QueryList({
   gap = 'md',
   ...props
 }) {
-  const loadMore = () => {
-    if (query.hasNextPage && !query.isFetchingNextPage) query.fetchNextPage();
+  const loadMore = async () => {
+    if (!query.hasNextPage || query.isFetchingNextPage) return;
+    // Asking for a page would cancel a refresh, and leave the earlier pages stale.
+    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+    query.fetchNextPage({ cancelRefetch: false });
   };
   return (
     <FlatList
