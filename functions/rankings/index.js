@@ -1,1 +1,2 @@
-export {};
+export { getLeaderboard } from './getLeaderboard.js';
+export { getRank } from './getRank.js';
