@@ -1,0 +1,43 @@
+import { LOCAL_RADIUS_KM } from '@basketball/functions/domain/position.js';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { IconButton } from '../../components/Button.js';
+import { Notice } from '../../components/Notice.js';
+import { Inline, Stack } from '../../components/Stack.js';
+import { Text } from '../../components/Text.js';
+import { space } from '../../theme/tokens.js';
+import { LocateButton } from '../players/LocateButton.js';
+import { LastUpdated } from './LastUpdated.js';
+
+/** Says who is on a board and how fresh it is. */
+export function BoardHeading({ board, scope }) {
+  const { t } = useTranslation('rankings');
+  const { centre, region } = board.data;
+  const area = centre ? t('withinRadius', { km: LOCAL_RADIUS_KM }) : (region ?? t('worldwide'));
+  return (
+    <Stack gap="sm" style={styles.heading}>
+      <Inline>
+        <Stack gap="none" fill>
+          <Text role="heading" aria-level={2} variant="section">
+            {area}
+          </Text>
+          <LastUpdated query={board} />
+        </Stack>
+        <IconButton
+          icon="refresh"
+          tone="accent"
+          label={t('refresh')}
+          disabled={board.fetchStatus !== 'idle'}
+          onPress={() => board.refetch()}
+        />
+      </Inline>
+      {scope === 'local' && !centre && (
+        <Notice message={t('noPosition')}>
+          <LocateButton kind="link" label={t('locate')} />
+        </Notice>
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ heading: { paddingBottom: space.xs } });

@@ -1,0 +1,65 @@
+import { MODES } from '@basketball/functions/domain/modes.js';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useLayoutEffect } from 'react';
+import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn.js';
+import { accountStore } from '../../lib/accountStore.js';
+import { call } from '../../lib/call.js';
+import { keptOnDevice, queryClient } from '../../lib/queryClient.js';
+import { locateViewer } from '../players/locateViewer.js';
+import { joinPages } from './pages.js';
+
+// Anyone's game can move a rank, so what is cached only stands in while it is asked for again.
+const alwaysChecked = { ...keptOnDevice, staleTime: 0 };
+
+export const useFilters = accountStore('rankingFilters', { mode: MODES[0], scope: 'local' });
+
+const boardKey = (mode, scope) => ['directory', 'board', mode, scope];
+const centreOf = (scope) => (scope === 'local' ? locateViewer() : null);
+
+async function fetchPage(filters, previous) {
+  // A cursor belongs to one circle, wherever the device has gone since.
+  const centre = previous ? previous.centre : await centreOf(filters.scope);
+  const page = await call('getLeaderboard', { ...filters, ...centre, cursor: previous?.cursor });
+  return { ...page, centre, readAt: Date.now() };
+}
+
+/** A refresh reads every cached page again, and a board that has just opened shows only its first. */
+const dropLaterPages = (queryKey) =>
+  queryClient.setQueryData(
+    queryKey,
+    (board) => board && { pages: board.pages.slice(0, 1), pageParams: [null] },
+  );
+
+/** An infinite query of `{ rows, me, region, centre, readAt }`. */
+export function useBoard({ mode, scope }) {
+  useLayoutEffect(() => void dropLaterPages(boardKey(mode, scope)), [mode, scope]);
+  return useRefetchOnReturn(
+    useInfiniteQuery({
+      queryKey: boardKey(mode, scope),
+      queryFn: ({ pageParam }) => fetchPage({ mode, scope }, pageParam),
+      initialPageParam: null,
+      getNextPageParam: ({ centre, nextCursor }) => nextCursor && { centre, cursor: nextCursor },
+      select: joinPages,
+      ...alwaysChecked,
+    }),
+  );
+}
+
+/** A query of the `rows` around your own, with their `readAt`. */
+export const useNeighbours = ({ mode, scope }) =>
+  useQuery({
+    queryKey: ['directory', 'neighbours', mode, scope],
+    queryFn: () => fetchPage({ mode, scope, aroundMe: true }),
+    ...alwaysChecked,
+  });
+
+/** A query of `{ rank, total }` on a mode's Global board. The rank is null until it is earned. */
+export const useRank = (playerId, mode, { enabled = true } = {}) =>
+  useRefetchOnReturn(
+    useQuery({
+      queryKey: ['directory', 'rank', playerId, mode],
+      queryFn: () => call('getRank', { playerId, mode }),
+      enabled,
+      ...alwaysChecked,
+    }),
+  );
