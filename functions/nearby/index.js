@@ -1,1 +1,1 @@
-export {};
+export { getNearby } from './getNearby.js';
