@@ -287,6 +287,49 @@ service cloud.firestore {
 
     // Schedule
 
+    function areDates(dates) {
+      return dates is list
+        && dates.join('').size() == dates.size() * 10
+        && dates.join(',').matches('([0-9]{4}-[0-9]{2}-[0-9]{2}(,|$))*');
+    }
+
+    // Two years, and a day for hosts whose date is ahead of UTC.
+    function isWithinTwoYears(date) {
+      return timestamp.date(int(date[0:4]), int(date[5:7]), int(date[8:10]))
+        <= request.time + duration.value(731 + 1, 'd');
+    }
+
+    function repeatsWeekly(series) {
+      return series.weekdays is list && series.weekdays.size() > 0
+        && series.weekdays.hasOnly([0, 1, 2, 3, 4, 5, 6])
+        && series.weekdays.toSet().size() == series.weekdays.size()
+        && series.startTime.matches('([01][0-9]|2[0-3]):[0-5][0-9]')
+        && isText(series.timeZone, 1, 60)
+        && series.timeZone.matches('UTC|GMT|[A-Z][A-Za-z]+(/[A-Za-z0-9_+-]+){1,2}');
+    }
+
+    match /recurringSeries/{seriesId} {
+      allow read: if isPlayer();
+      allow create, update: if isCaller(incoming().hostId)
+        && (resource == null || isCaller(resource.data.hostId))
+        && isUuid(seriesId)
+        && hasFields(
+          ['hostId', 'title', 'court', 'mode', 'weekdays', 'startTime', 'timeZone', 'endDate', 'cancelledDates'],
+          []
+        )
+        && isText(incoming().title, 1, 60)
+        && isText(incoming().court, 1, 60)
+        && incoming().mode in teamSizes()
+        && repeatsWeekly(incoming())
+        && areDates([incoming().endDate]) && isWithinTwoYears(incoming().endDate)
+        && areDates(incoming().cancelledDates) && incoming().cancelledDates.size() <= 731;
+      allow delete: if isPlayer() && (resource == null || isCaller(resource.data.hostId));
+    }
+
+    match /occurrences/{occurrenceId} {
+      allow read: if isPlayer();
+    }
+
     // Tournaments and money
   }
 }
