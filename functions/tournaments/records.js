@@ -1,0 +1,59 @@
+import { randomUUID } from 'node:crypto';
+import { FieldValue } from 'firebase-admin/firestore';
+import { collection, dataOf, doc, transact } from '../lib/firestore.js';
+import { denied, notFound } from '../lib/refusals.js';
+import { sendPush } from '../notifications/push.js';
+import { playerRef } from '../players/refs.js';
+
+const COLLECTIONS = {
+  tournament: 'tournaments',
+  entries: 'tournamentEntries',
+  matches: 'tournamentMatches',
+  payments: 'payments',
+  payouts: 'payouts',
+};
+
+/** A tournament with the named lists of its records: entries, matches, payments or payouts. */
+export async function readTournament(transaction, tournamentId, ...parts) {
+  const state = { tournament: dataOf(await transaction.get(doc('tournaments', tournamentId))) };
+  if (!state.tournament) throw notFound('no-tournament');
+  for (const part of parts) {
+    const query = collection(COLLECTIONS[part]).where('tournamentId', '==', tournamentId);
+    state[part] = (await transaction.get(query)).docs.map(dataOf);
+  }
+  return state;
+}
+
+export const hostedBy = (hostId, statuses) =>
+  collection('tournaments')
+    .where('hostId', '==', hostId)
+    .where('status', 'in', statuses)
+    .orderBy('startsAt', 'desc');
+
+/** Read inside a transaction, this keeps an account from being deleted halfway through it. */
+export async function requireLivePlayer(transaction, playerId) {
+  if (!(await transaction.get(playerRef(playerId))).exists) throw denied('no-profile');
+}
+
+function write(transaction, changes) {
+  for (const [part, path] of Object.entries(COLLECTIONS)) {
+    for (const record of [changes[part] ?? []].flat()) {
+      transaction.set(doc(path, record.id), { createdAt: FieldValue.serverTimestamp(), ...record });
+    }
+  }
+  for (const { id } of changes.removedEntries ?? []) {
+    transaction.delete(doc(COLLECTIONS.entries, id));
+  }
+}
+
+/** Writes the changes that `decide(transaction)` returns, all or none, and then sends their pushes. */
+export async function commit(decide) {
+  const changes = await transact(async (transaction) => {
+    const decided = await decide(transaction);
+    write(transaction, decided);
+    return decided;
+  });
+  const { pushes = [] } = changes;
+  await Promise.all(pushes.map((push) => sendPush({ ...push, event: randomUUID() })));
+  return changes;
+}
