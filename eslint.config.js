@@ -13,7 +13,7 @@ const featureDependencies = {
   nearby: ['players'],
   highlights: ['players'],
   schedule: ['players'],
-  tournaments: ['players'],
+  tournaments: ['players', 'wallet'],
   rankings: ['players'],
   games: ['players'],
   stats: ['players', 'games', 'rankings'],

@@ -331,5 +331,29 @@ service cloud.firestore {
     }
 
     // Tournaments and money
+
+    match /tournaments/{tournamentId} {
+      allow read: if isPlayer();
+    }
+
+    match /tournamentEntries/{entryId} {
+      allow read: if isPlayer();
+    }
+
+    match /tournamentMatches/{matchId} {
+      allow read: if isPlayer();
+    }
+
+    match /payments/{paymentId} {
+      allow read: if isCaller(resource.data.playerId);
+    }
+
+    match /payouts/{payoutId} {
+      allow read: if isCaller(resource.data.playerId);
+    }
+
+    match /payoutAccounts/{playerId} {
+      allow get: if isCaller(playerId);
+    }
   }
 }
