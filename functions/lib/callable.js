@@ -1,8 +1,7 @@
-import { GrpcStatus } from 'firebase-admin/firestore';
 import { onCall } from 'firebase-functions/https';
 import { z } from 'zod';
 import { doc } from './firestore.js';
-import { busy, denied, unauthenticated } from './refusals.js';
+import { asRefusal, denied, unauthenticated } from './refusals.js';
 import { parseInput } from './schemas.js';
 
 /** A token outlives its deleted user by up to an hour, so the account is what proves a live player. */
@@ -23,7 +22,7 @@ export const signedInCall = (fields, handle) => {
     try {
       return await handle(parseInput(schema, data), { authId: auth.uid, token: auth.token });
     } catch (error) {
-      throw error.code === GrpcStatus.ABORTED ? busy('busy') : error;
+      throw asRefusal(error);
     }
   });
 };

@@ -1,4 +1,6 @@
+import { GrpcStatus } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
+import { Refusal } from '../domain/refusal.js';
 
 // The app words a refusal from its `reason`, and fills that sentence in from the other details.
 const refusal = (code) => (reason, details) => new HttpsError(code, reason, { ...details, reason });
@@ -11,3 +13,11 @@ export const taken = refusal('already-exists');
 export const notNow = refusal('failed-precondition');
 export const overLimit = refusal('resource-exhausted');
 export const busy = refusal('unavailable');
+
+const KINDS = { invalid, denied, notFound, notNow, busy };
+
+/** The refusal for a broken rule of the domain or a contended transaction. Any other error stays. */
+export function asRefusal(error) {
+  if (error instanceof Refusal) return KINDS[error.kind](error.reason, error.details);
+  return error.code === GrpcStatus.ABORTED ? busy('busy') : error;
+}
