@@ -111,6 +111,14 @@ service cloud.firestore {
       allow create: if isOwnTie(blockId, 'blockerId', 'blockedId');
     }
 
+    match /countedFollows/{followId} {
+      allow get: if isCaller(followId.split('_')[0]);
+    }
+
+    match /knownPeople/{listId} {
+      allow read: if isCaller(resource.data.ownerId);
+    }
+
     // Games
 
     function playsIn(game) {
