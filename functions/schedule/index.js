@@ -1,1 +1,1 @@
-export {};
+export { syncOccurrences } from './syncOccurrences.js';
