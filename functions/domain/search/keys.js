@@ -1,0 +1,90 @@
+import { nameIdentity } from '../names.js';
+import { foldName, rotated } from './fold.js';
+import { MIN_LETTERS } from './match.js';
+
+/** A key that lists this many players takes no more. They are found by their rarer keys. */
+export const KEY_CAPACITY = 100;
+
+const HEAD = 3;
+const LONG_GRAM = 5;
+const GRAMS_READ = 4;
+const WORDS_READ = 2;
+const SLIP_PARTS = 3;
+// One character can romanise to a dozen letters, and a name's keys must fit in one transaction.
+const MAX_GRAMS = 30;
+
+const upTo = (count) => Array.from({ length: count }, (_, index) => index);
+const headOf = (letters) => letters.slice(0, HEAD);
+
+const exactKey = (identity) => `exact ${identity}`;
+const startKey = (letters) => `start ${letters}`;
+const homeKey = (home, letters) => `home ${home} ${letters}`;
+
+const gramKeys = (letters, size) =>
+  upTo(Math.min(letters.length - size + 1, MAX_GRAMS)).map(
+    (start) => `gram ${letters.slice(start, start + size)}`,
+  );
+
+/** Two common words are rare together, even by their first letters. */
+const pairKeys = (heads) =>
+  heads
+    .flatMap((one, index) => heads.slice(index + 1).map((other) => [one, other]))
+    .flatMap(([one, other]) => [one, one[0]].flatMap((a) => [other, other[0]].map((b) => [a, b])))
+    .map((pair) => `pair ${pair.sort().join(' ')}`);
+
+/**
+ * One slip spoils only a third of a spelling of `length` letters, so each key leaves a third out.
+ * What follows the gap is counted from the end, where a dropped or added letter doesn't shift it,
+ * and the gaps overlap by a letter, so that a swap falls within one.
+ */
+const slipKeys = (letters, length = letters.length) =>
+  upTo(length < MIN_LETTERS.near ? 0 : SLIP_PARTS).map((part) => {
+    const [first, last] = [part, part + 1].map((n) => Math.round((n * (length - 1)) / SLIP_PARTS));
+    const ending = letters.slice(letters.length - (length - 1 - last));
+    return `slip ${length} ${letters.slice(0, first)}_${ending}`;
+  });
+
+/** The keys that list a player. */
+export function keysOfEntry({ displayName, home }) {
+  const name = foldName(displayName);
+  const heads = name.starts.map((start) => headOf(name.letters.slice(start)));
+  const writtenWords = displayName.split(' ').map((word) => foldName(word).letters);
+  const spellings = [
+    ...name.starts.map((start) => rotated(name, start)),
+    ...[...name.words, ...writtenWords].filter(({ length }) => length > MIN_LETTERS.near),
+  ];
+  const keys = [
+    exactKey(nameIdentity(displayName)),
+    ...heads.flatMap((head) => upTo(head.length).map((last) => startKey(head.slice(0, last + 1)))),
+    ...heads.flatMap((head) => [homeKey(home, head[0]), homeKey(home, head)]),
+    ...pairKeys(heads),
+    ...gramKeys(name.letters.slice(1), MIN_LETTERS.inside),
+    ...gramKeys(name.letters.slice(1), LONG_GRAM),
+    ...spellings.flatMap((spelling) => slipKeys(spelling)),
+  ];
+  return [...new Set(keys)];
+}
+
+const spreadOver = (items, count) =>
+  items.length <= count
+    ? items
+    : upTo(count).map((step) => items[Math.round((step * (items.length - 1)) / (count - 1))]);
+
+/** The keys to read for a folded query. However long it is, there are at most 20. */
+export function keysOfQuery({ identity, letters, words }) {
+  const longestWords = [...words].sort((a, b) => b.length - a.length).slice(0, WORDS_READ);
+  const gramSize = letters.length < LONG_GRAM ? MIN_LETTERS.inside : LONG_GRAM;
+  const slips = letters.length < MIN_LETTERS.near ? [] : [-1, 0, 1];
+  const keys = [
+    exactKey(identity),
+    startKey(headOf(letters)),
+    ...pairKeys(longestWords.map(headOf)),
+    ...spreadOver(gramKeys(letters, gramSize), GRAMS_READ),
+    ...slips.flatMap((change) => slipKeys(letters, letters.length + change)),
+  ];
+  return [...new Set(keys)];
+}
+
+/** The key that finds the searcher's neighbours, however common their name is elsewhere. */
+export const homeKeyOfQuery = ({ letters }, home) =>
+  homeKey(home, letters.length < HEAD ? letters[0] : headOf(letters));

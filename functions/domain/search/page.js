@@ -1,0 +1,56 @@
+import { positionOf } from './entries.js';
+import { foldQuery } from './fold.js';
+import { homeKeyOfQuery, keysOfQuery } from './keys.js';
+import { byRank, plainRankOf, rankOf } from './rank.js';
+
+export const PAGE_SIZE = 15;
+
+/** A cursor is the last rank given out, then how far along the alphabet that has come. */
+export const CURSOR_PATTERN = /^[\w -]{1,500}\|[\w -]{0,500}$/;
+const AFTER_ALL = '~';
+
+const ranked = (entries, rank) =>
+  entries.map((entry) => ({ ...entry, rank: rank(entry) })).filter((entry) => entry.rank);
+
+const onceEach = (entries) => [...new Map(entries.map((one) => [one.playerId, one])).values()];
+
+/**
+ * One page of `{ entries, nextCursor }`, best first. It merges the entries that the query's keys
+ * list, which are bounded and the same for each page, with the next stretch of the names that begin
+ * with the query, which can be any number. `index` has:
+ *
+ * - `searcherHome()`
+ * - `listedUnder(keys)`: those keys' entries
+ * - `between(after, before, limit)`: entries by position
+ */
+export async function findPage(index, typed, cursor) {
+  const query = foldQuery(typed);
+  if (!query.letters) return { entries: [], nextCursor: null };
+  const [lastRank, reached] = (cursor ?? '|').split('|');
+  const after = reached.startsWith(query.letters) ? reached : query.letters;
+
+  const homeRead = index.searcherHome();
+  const [home, neighbours, listed, stretch] = await Promise.all([
+    homeRead,
+    homeRead.then((own) => index.listedUnder([homeKeyOfQuery(query, own)])),
+    index.listedUnder(keysOfQuery(query)),
+    index.between(after, query.letters + AFTER_ALL, PAGE_SIZE + 1),
+  ]);
+
+  const alphabetical = ranked(stretch, (entry) => plainRankOf(query, entry));
+  const keyed = ranked(onceEach([...neighbours, ...listed]), (entry) => rankOf(query, entry, home));
+  // Whatever ranks after a full stretch must wait, since unread names may come before it.
+  const horizon = stretch.length > PAGE_SIZE ? alphabetical.at(-1).rank : AFTER_ALL;
+  const due = onceEach([...alphabetical, ...keyed])
+    .filter(({ rank }) => rank > lastRank && rank <= horizon)
+    .sort(byRank);
+
+  const entries = due.slice(0, PAGE_SIZE);
+  const endRank = due.length > PAGE_SIZE ? entries.at(-1).rank : horizon;
+  const passed = alphabetical.filter(({ rank }) => rank <= endRank).map(positionOf);
+  return {
+    // A neighbour whom only the alphabet found still moves up within the page.
+    entries: ranked(entries, (entry) => rankOf(query, entry, home)).sort(byRank),
+    nextCursor: endRank === AFTER_ALL ? null : `${endRank}|${passed.at(-1) ?? reached}`,
+  };
+}
