@@ -3,6 +3,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { signedInCall } from '../lib/callable.js';
 import { transact } from '../lib/firestore.js';
+import { reindexPlayer } from '../search/nameIndex.js';
 import { requireFreeName } from './names.js';
 import { place, position, readHome, readName } from './profileFields.js';
 import { accountRef, nameRef, playerRef } from './refs.js';
@@ -46,6 +47,7 @@ export const createProfile = signedInCall(
       transaction.create(accountRef(authId), { playerId });
       transaction.set(nameRef(player.displayName), { playerId });
       transaction.create(playerRef(playerId), player);
+      await reindexPlayer(transaction, null, player);
       return { playerId };
     });
   },

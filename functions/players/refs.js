@@ -5,6 +5,7 @@ import { doc } from '../lib/firestore.js';
 export const accountRef = (authId) => doc('accounts', authId);
 export const playerRef = (playerId) => doc('players', playerId);
 export const modeRatingRef = (playerId, mode) => doc('modeRatings', `${playerId}_${mode}`);
+export const followRef = (followerId, followeeId) => doc('follows', `${followerId}_${followeeId}`);
 export const blockRef = (blockerId, blockedId) => doc('blocks', `${blockerId}_${blockedId}`);
 export const settingsRef = (playerId) => doc('settings', playerId);
 

@@ -4,6 +4,8 @@ import { MODES } from '../domain/modes.js';
 import { playerCall } from '../lib/callable.js';
 import { transact } from '../lib/firestore.js';
 import { denied, invalid } from '../lib/refusals.js';
+import { reindexPlayer } from '../search/nameIndex.js';
+import { announceListing } from '../search/spreadListing.js';
 import { requireFreeName } from './names.js';
 import { place, position, readHome, readName } from './profileFields.js';
 import { modeRatingRef, nameRef, playerRef } from './refs.js';
@@ -52,6 +54,8 @@ export const updateProfile = playerCall(
       for (const rating of ratings.filter(({ exists }) => exists)) {
         transaction.update(rating.ref, boardFields(after));
       }
+      await reindexPlayer(transaction, before, after);
+      announceListing(transaction, before, after);
       return { playerId };
     }),
 );

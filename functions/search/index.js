@@ -1,1 +1,2 @@
-export {};
+export { searchPlayers } from './searchPlayers.js';
+export { spreadListing } from './spreadListing.js';
