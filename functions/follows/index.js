@@ -1,1 +1,2 @@
-export {};
+export { applyBlock } from './applyBlock.js';
+export { countFollow } from './countFollow.js';
