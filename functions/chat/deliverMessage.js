@@ -1,7 +1,8 @@
-import { isNewsTo, withMessage } from '../domain/conversations.js';
+import { isNewsTo, partnerIn, withMessage } from '../domain/conversations.js';
 import { dataOf, transact } from '../lib/firestore.js';
 import { whenCreated } from '../lib/triggers.js';
 import { blockRef, playerRef } from '../players/refs.js';
+import { noteMessaged } from '../search/knownPeople.js';
 import { pushMessage } from './pushes.js';
 import { conversationRef, entryRefs, messagesOf } from './refs.js';
 
@@ -42,5 +43,8 @@ export const deliverMessage = whenCreated(
     const message = { ...dataOf(data), createdAt: data.get('createdAt').toMillis() };
     const to = await transact((transaction) => fileInInboxes(transaction, conversationId, message));
     await pushMessage(conversationId, message, to);
+
+    const partnerId = partnerIn(conversationId, message.senderId);
+    if (partnerId) await noteMessaged([message.senderId, partnerId]);
   },
 );

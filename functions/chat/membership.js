@@ -19,21 +19,20 @@ export function updateForEveryone(transaction, conversation, changes) {
 
 /** Takes a player out, and is safe to repeat. The conversation goes with its last member. */
 export async function removeMember(conversationId, playerId) {
-  const ref = conversationRef(conversationId);
   const remaining = await transact(async (transaction) => {
     const conversation = await readConversation(transaction, conversationId);
     if (!conversation?.memberIds.includes(playerId)) return conversation?.memberIds;
 
     const memberIds = conversation.memberIds.filter((memberId) => memberId !== playerId);
-    updateForEveryone(transaction, conversation, { memberIds });
     // Their messages stay, and this is how deleting their account finds them.
-    transaction.update(ref, { formerMemberIds: FieldValue.arrayUnion(playerId) });
+    const formerMemberIds = FieldValue.arrayUnion(playerId);
+    updateForEveryone(transaction, conversation, { memberIds, formerMemberIds });
     transaction.delete(inboxOf(playerId).doc(conversationId));
     return memberIds;
   });
 
   if (remaining?.length === 0) {
     await deleteAll(messagesOf(conversationId));
-    await ref.delete();
+    await conversationRef(conversationId).delete();
   }
 }

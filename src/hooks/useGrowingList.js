@@ -1,0 +1,35 @@
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { keptOnDevice, queryClient } from '../lib/queryClient.js';
+
+/**
+ * A live list that loads more as it is scrolled, shaped for QueryList. `listOf(size)` gives the
+ * query options for its first `size` rows. One listener covers every row, so none is skipped or
+ * repeated when rows arrive or move. The size doubles, which keeps all reads under twice the last.
+ */
+export function useGrowingList(queryKey, firstSize, listOf) {
+  const [size, setSize] = useState(firstSize);
+  const keyOf = (rows) => (rows === firstSize ? queryKey : [...queryKey, rows]);
+  const grown = {
+    gcTime: 0,
+    initialData: () => queryClient.getQueryData(keyOf(size / 2)),
+    initialDataUpdatedAt: 0,
+  };
+  const { data, dataUpdatedAt, error, isFetching, isPaused, refetch } = useQuery({
+    queryKey: keyOf(size),
+    ...listOf(size),
+    ...(size === firstSize ? keptOnDevice : grown),
+  });
+  const isGrowing = data !== undefined && dataUpdatedAt === 0;
+
+  return {
+    data,
+    error,
+    isFetching,
+    isPaused,
+    refetch,
+    hasNextPage: isGrowing || data?.length >= size,
+    isFetchingNextPage: isGrowing,
+    fetchNextPage: () => setSize(size * 2),
+  };
+}
