@@ -64,6 +64,7 @@ function Banner({ message: { type, link, actorId, params }, onDismiss }) {
 }
 
 const styles = StyleSheet.create({
+  message: { flex: 1 },
   banner: {
     ...glow,
     position: 'absolute',
