@@ -1,0 +1,30 @@
+import { MODES } from '@basketball/functions/domain/modes.js';
+import { useNavigation } from '@react-navigation/native';
+import { accountStore } from '../../lib/accountStore.js';
+import { myId } from '../../lib/session.js';
+import { blankDraft } from './drafts.js';
+
+const store = accountStore('gameDraft', { draft: null, setAside: null, lastMode: MODES[0] });
+
+export function currentDraft() {
+  const { draft, lastMode } = store.getState();
+  return draft ?? blankDraft(myId(), lastMode);
+}
+
+export const keepDraft = (draft) => store.setState({ draft, lastMode: draft.mode });
+
+/** Drops the draft, and brings back the one that it had set aside. */
+export const finishDraft = () =>
+  store.setState(({ setAside }) => ({ draft: setAside, setAside: null }));
+
+/** Opens Log game on a filled-in draft. A game that was being typed waits until that one is done. */
+export function useOpenDraft() {
+  const navigation = useNavigation();
+  return (next) => {
+    const { draft } = store.getState();
+    const isTypedGame = draft && !draft.correctionOf && (draft.scoreA || draft.scoreB);
+    if (isTypedGame) store.setState({ setAside: draft });
+    keepDraft(next);
+    navigation.navigate('LogGame');
+  };
+}
