@@ -1,0 +1,119 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { Field } from '../../components/Field.js';
+import { Inline, Stack } from '../../components/Stack.js';
+import { Text } from '../../components/Text.js';
+import { colors, glow, radius, size, space, typography } from '../../theme/tokens.js';
+
+// Three digits fill a panel on a small phone, and are already three times the size of body text.
+const MAX_SCALE = 1.3;
+
+/** Two sides' columns, each as wide as its panel of the scoreboard. */
+export const Sides = (props) => <Inline gap="md" style={styles.sides} {...props} />;
+
+function Side({ title, children }) {
+  return (
+    <Stack gap="sm" fill style={styles.side}>
+      <Text variant="section" tone="muted" centered>
+        {title}
+      </Text>
+      {children}
+    </Stack>
+  );
+}
+
+/** One side's final score. The winner's is lit. */
+export function Score({ title, score, won }) {
+  return (
+    <Side title={title}>
+      <View style={[styles.panel, won && styles.lit]}>
+        <Text
+          variant="score"
+          tone={won ? 'accent' : 'text'}
+          centered
+          maxFontSizeMultiplier={MAX_SCALE}
+        >
+          {score}
+        </Text>
+      </View>
+    </Side>
+  );
+}
+
+/** The scoreboard as two fields of a form, whose names are `own` and `other`. */
+export function ScoreFields({ form: { control, setFocus }, own, other, autoFocus }) {
+  const { t } = useTranslation('games');
+  const ours = useController({ control, name: own });
+  const theirs = useController({ control, name: other });
+  return (
+    <Field error={(ours.fieldState.error ?? theirs.fieldState.error)?.message}>
+      <Sides>
+        <Side title={t('side.own')}>
+          <ScoreInput
+            controller={ours}
+            aria-label={t('ownScore')}
+            autoFocus={autoFocus}
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => setFocus(other)}
+          />
+        </Side>
+        <Side title={t('side.other')}>
+          <ScoreInput controller={theirs} aria-label={t('otherScore')} returnKeyType="done" />
+        </Side>
+      </Sides>
+    </Field>
+  );
+}
+
+function ScoreInput({ controller: { field, fieldState }, ...props }) {
+  const [isFocused, setIsFocused] = useState(false);
+  const { ref, value, onChange } = field;
+  return (
+    <TextInput
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onFocus={() => setIsFocused(true)}
+      onBlur={() => setIsFocused(false)}
+      inputMode="numeric"
+      keyboardAppearance="dark"
+      selectTextOnFocus
+      selectionColor={colors.accent}
+      placeholder={isFocused ? '' : '–'}
+      placeholderTextColor={colors.muted}
+      maxFontSizeMultiplier={MAX_SCALE}
+      style={[
+        styles.panel,
+        styles.input,
+        isFocused && styles.lit,
+        fieldState.invalid && styles.invalid,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  sides: { alignItems: 'stretch' },
+  side: { justifyContent: 'flex-end' },
+  panel: {
+    paddingVertical: space.sm,
+    borderRadius: radius.button,
+    borderWidth: size.hairline,
+    borderColor: colors.hairline,
+    backgroundColor: colors.groundBottom,
+  },
+  input: {
+    ...typography.score,
+    width: '100%',
+    textAlign: 'center',
+    color: colors.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  lit: { ...glow, borderColor: colors.accent },
+  invalid: { borderColor: colors.danger },
+});

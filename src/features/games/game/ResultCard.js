@@ -1,0 +1,83 @@
+import { DAILY_LIMIT } from '@basketball/functions/domain/limits.js';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../../components/Card.js';
+import { Stack } from '../../../components/Stack.js';
+import { Text } from '../../../components/Text.js';
+import { useMyId } from '../../../lib/session.js';
+import { usePlayerName } from '../../players/labels.js';
+import { useProposedScore } from '../api.js';
+import { scoreLine, sideTitles, timeLeft } from '../labels.js';
+import { Score, Sides } from '../Scoreboard.js';
+import { seenBy, statusAt } from '../sides.js';
+import { Stakes } from '../Stakes.js';
+import { StatusPill } from '../StatusPill.js';
+
+/** The scoreboard, where the game stands, and while it is open, what rides on it. */
+export function ResultCard({ game, now }) {
+  const view = seenBy(game, useMyId());
+  const titles = sideTitles(view);
+  const status = statusAt(game, now);
+  return (
+    <Card>
+      <Sides>
+        <Score title={titles.own} {...view.own} />
+        <Score title={titles.other} {...view.other} />
+      </Sides>
+      <Stack gap="sm" centered aria-live="polite">
+        <StatusPill status={status} unsent={status === 'Pending' ? game.unsent : undefined} />
+        <Story game={game} status={status} now={now} />
+      </Stack>
+      {status === 'Disputed' && <Objection game={game} />}
+      {status === 'Pending' && <Stakes game={game} />}
+    </Card>
+  );
+}
+
+/** Which sentence tells how a game got to its status, and who that sentence is about. */
+function storyOf(game, status) {
+  if (game.isQueued) return { key: game.unsent.refusal ? 'refused' : 'queued' };
+  if (status === 'Expired') return { key: 'expired' };
+  if (status === 'Cancelled')
+    return { key: 'cancelled', context: game.cancelDetail ?? game.cancelReason };
+  if (status === 'Pending' && game.tournamentMatchId) return { key: 'fromHost' };
+
+  const { submittedBy, verifiedBy, disputedBy } = game;
+  const actorId = { Pending: submittedBy, Verified: verifiedBy, Disputed: disputedBy }[status];
+  return { key: status.toLowerCase(), actorId };
+}
+
+function Story({ game, status, now }) {
+  const { t } = useTranslation('games');
+  const { key, context, actorId } = storyOf(game, status);
+  const [me, name] = [useMyId(), usePlayerName(actorId)];
+  const player = actorId === me ? t('players:you') : name;
+  const actor = actorId ? player : t('story.moderator');
+  return (
+    <Text variant="caption" tone="muted" centered>
+      {t(`story.${key}`, {
+        context,
+        actor,
+        timeLeft: timeLeft(game, now),
+        limit: DAILY_LIMIT.games,
+      })}
+    </Text>
+  );
+}
+
+function Objection({ game }) {
+  const { t } = useTranslation('games');
+  const me = useMyId();
+  const { data: proposed } = useProposedScore(game.id);
+  return (
+    <Stack gap="xs">
+      {Boolean(game.disputeReason) && (
+        <Text centered>{t('dispute.quoted', { reason: game.disputeReason })}</Text>
+      )}
+      {proposed && (
+        <Text variant="heading" tone="accent" centered>
+          {t('dispute.proposed', { score: scoreLine({ ...game, ...proposed }, me) })}
+        </Text>
+      )}
+    </Stack>
+  );
+}

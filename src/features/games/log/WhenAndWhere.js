@@ -1,0 +1,50 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Chip } from '../../../components/Chip.js';
+import { DateField } from '../../../components/DateField';
+import { Field } from '../../../components/Field.js';
+import { Inline, Stack } from '../../../components/Stack.js';
+import { FormTextField } from '../../../components/TextField.js';
+import { filterOptions } from '../../../lib/filterOptions.js';
+import { recentCourts } from './suggestions.js';
+
+const COURTS_OFFERED = 4;
+
+export function WhenAndWhere({ form: { control, setValue }, game, knownGames }) {
+  const { t } = useTranslation('games');
+  const { field, fieldState } = useController({ control, name: 'playedAt' });
+  const when = {
+    fill: true,
+    value: new Date(game.playedAt),
+    onChange: (picked) => field.onChange(picked.getTime()),
+  };
+
+  const otherCourts = recentCourts(knownGames)
+    .filter((court) => court !== game.courtName)
+    .map((court) => ({ value: court, label: court }));
+  const courts = filterOptions(otherCourts, game.courtName ?? '').slice(0, COURTS_OFFERED);
+
+  return (
+    <>
+      <Field error={fieldState.error?.message}>
+        <Inline gap="md">
+          <DateField mode="date" label={t('log.date')} {...when} />
+          <DateField mode="time" label={t('log.time')} {...when} />
+        </Inline>
+      </Field>
+      <Stack gap="sm">
+        <FormTextField
+          control={control}
+          name="courtName"
+          label={t('log.court')}
+          autoCapitalize="words"
+        />
+        <Inline wrap>
+          {courts.map(({ value }) => (
+            <Chip key={value} text={value} onPress={() => setValue('courtName', value)} />
+          ))}
+        </Inline>
+      </Stack>
+    </>
+  );
+}
