@@ -1,1 +1,2 @@
-export {};
+export { deleteAccount } from './deleteAccount.js';
+export { finishDeletion } from './finishDeletion.js';
