@@ -18,7 +18,7 @@ const featureDependencies = {
   games: ['players'],
   stats: ['players', 'games', 'rankings'],
   chat: ['players', 'games'],
-  settings: ['auth', 'players', 'pro', 'tournaments', 'wallet'],
+  settings: ['auth', 'players', 'pro', 'tournaments', 'highlights'],
   profile: ['players', 'games', 'stats', 'chat', 'highlights', 'schedule'],
   home: ['players', 'games', 'stats', 'schedule', 'pro'],
 };

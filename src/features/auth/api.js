@@ -33,4 +33,7 @@ export const confirmPassword = (password) =>
     await reauthenticateWithCredential(auth.currentUser, credential);
   });
 
-export const signOut = () => auth.signOut();
+export async function signOut() {
+  await auth.signOut();
+  useSession.setState({ authId: null, playerId: null });
+}

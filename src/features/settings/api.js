@@ -1,0 +1,37 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { eraseAccountStorage } from '../../lib/accountStorage.js';
+import { call } from '../../lib/call.js';
+import { liveDoc, saveDoc } from '../../lib/firestore.js';
+import { keptOnDevice } from '../../lib/queryClient.js';
+import { useMyId } from '../../lib/session.js';
+import { showError } from '../../lib/toast.js';
+import { MediaStore } from '../../services/MediaStore.js';
+import { confirmPassword, signOut } from '../auth/api.js';
+import { listMyMediaUrls } from '../highlights/api.js';
+
+const DELETION_TIMEOUT_MS = 30_000;
+
+/** A query of whether notifications are on, and the function that changes it. */
+export function useNotificationSetting() {
+  const path = ['settings', useMyId()];
+  const query = useQuery({
+    queryKey: path,
+    select: (settings) => settings?.notifications ?? true,
+    ...liveDoc(path),
+    ...keptOnDevice,
+  });
+  const { mutate } = useMutation({
+    mutationFn: (notifications) => saveDoc(path, { notifications }),
+    onError: showError,
+  });
+  return [query, mutate];
+}
+
+export async function deleteAccount({ me, password, forfeitPrizes }) {
+  await confirmPassword(password);
+  const mediaUrls = [me.photoUrl, ...(await listMyMediaUrls())].filter(Boolean);
+  await call('deleteAccount', { forfeitPrizes }, { timeout: DELETION_TIMEOUT_MS });
+  await Promise.all(mediaUrls.map(MediaStore.remove));
+  await signOut();
+  await eraseAccountStorage(me.id);
+}
