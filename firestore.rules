@@ -197,6 +197,14 @@ service cloud.firestore {
       allow read: if isPlayer();
     }
 
+    match /ratingHistory/{pageId} {
+      allow read: if isPlayer();
+    }
+
+    match /pairRecords/{pairId} {
+      allow get: if isPlayer();
+    }
+
     // Chat
 
     // A direct conversation's id names its pair, who may look at it before it exists.
