@@ -1,6 +1,9 @@
 const SIDES = ['teamAEntryId', 'teamBEntryId'];
 
-export const roundCount = (teamCount) => Math.ceil(Math.log2(teamCount));
+const roundCount = (teamCount) => Math.ceil(Math.log2(teamCount));
+
+export const roundsOf = (teamCount) =>
+  Array.from({ length: roundCount(teamCount) }, (_, index) => index + 1);
 
 /** How many teams a round has room for: 2 in the final, 4 in the semi-finals. */
 export const teamsInRound = (round, teamCount) => 2 ** (roundCount(teamCount) - round + 1);
@@ -41,11 +44,10 @@ const newMatch = (round, slot, [teamAEntryId = null, teamBEntryId = null]) => {
 
 /** Every match of the smallest bracket that holds the entries. The first entries get the byes. */
 export function drawBracket(entryIds) {
-  const rounds = roundCount(entryIds.length);
   const matches = [];
-  let places = seedOrder(2 ** rounds).map((seed) => entryIds[seed]);
+  let places = seedOrder(teamsInRound(1, entryIds.length)).map((seed) => entryIds[seed]);
 
-  for (let round = 1; round <= rounds; round += 1) {
+  for (const round of roundsOf(entryIds.length)) {
     const drawn = Array.from({ length: places.length / 2 }, (_, slot) =>
       newMatch(round, slot, places.slice(2 * slot, 2 * slot + 2)),
     );

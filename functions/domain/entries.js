@@ -6,9 +6,6 @@ import { hasRoom, isCash, requireStatus, tournamentPush, withEntries } from './t
 // An unpaid entry holds no place, so this is what bounds a tournament's entries.
 const MAX_UNPAID = 32;
 
-export const isShortHanded = (tournament, entry) =>
-  entry.playerIds.length < teamSize(tournament.mode);
-
 /** Only a paid entry is refunded here. A charge that succeeds after its entry is gone refunds itself. */
 export const refundsFor = (tournament, entries) =>
   entries

@@ -1,9 +1,16 @@
 import { drawBracket, nextMatch, sidesOf, takesResult, withWinnerOf } from './bracket.js';
-import { isShortHanded, refundsFor } from './entries.js';
+import { refundsFor } from './entries.js';
 import { splitCents } from './money.js';
 import { newPayout } from './payments.js';
 import { Refusal } from './refusal.js';
-import { UNFINISHED, isCash, requireStatus, tournamentPush, withEntries } from './tournaments.js';
+import {
+  UNFINISHED,
+  isCash,
+  isShortHanded,
+  requireStatus,
+  tournamentPush,
+  withEntries,
+} from './tournaments.js';
 
 /** Draws the bracket from the paid entries, and drops the rest. */
 export function start({ tournament, entries }, newId) {
@@ -72,7 +79,7 @@ function outcomeOf(match, { scoreA, scoreB, walkoverTo }) {
  * Enters or corrects a result: two scores, or `walkoverTo` an entry. `sides` are the entries that the
  * host saw in the match, since a correction can change them. The final needs `confirmed`.
  */
-export function recordResult(state, { matchId, sides, confirmed, ...result }, newId) {
+export function recordResult(state, { matchId, sides, confirmed, ...result }) {
   const { tournament, matches } = state;
   const match = matches.find(({ id }) => id === matchId);
   if (!match) throw new Refusal('notFound', 'no-match');
@@ -82,7 +89,7 @@ export function recordResult(state, { matchId, sides, confirmed, ...result }, ne
 
   requireStatus(tournament, 'Live');
   if (!takesResult(matches, match)) throw new Refusal('notNow', 'match-locked');
-  const decided = { ...match, ...outcome, gameId: result.walkoverTo ? null : newId() };
+  const decided = { ...match, ...outcome };
   const next = nextMatch(matches, match);
   if (!next) {
     if (!confirmed)
@@ -103,7 +110,6 @@ export function gameOf({ tournament, entries }, match) {
   const [winners, losers] = match.scoreA > match.scoreB ? teams : teams.reverse();
   return {
     mode: tournament.mode,
-    submittedBy: winners.captainId,
     teamA: winners.playerIds,
     teamB: losers.playerIds,
     scoreA: Math.max(match.scoreA, match.scoreB),

@@ -48,10 +48,6 @@ export const newPayout = (tournament, { id, source, playerId, amountCents }) => 
   externalRef: null,
 });
 
-export function requireOwnPayout(payout, playerId) {
-  if (payout?.playerId !== playerId) throw new Refusal('denied', 'not-your-prize');
-}
-
 /** Starts paying an Available payout. A second claim changes nothing. */
 export function claim(payout, account) {
   if (payout.status !== 'Available') return {};

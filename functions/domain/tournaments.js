@@ -1,5 +1,6 @@
 // The rules of tournaments and their money are functions from current records to changes:
 // `{ tournament, entries, removedEntries, matches, payments, payouts, pushes }`, each part optional.
+import { teamSize } from './modes.js';
 import { Refusal } from './refusal.js';
 import { DAY, HOUR } from './time.js';
 
@@ -12,6 +13,8 @@ export const MAX_HOSTED = 20;
 export const START_WINDOW = { behind: HOUR, ahead: 730 * DAY };
 
 export const isCash = (tournament) => tournament.entryType === 'cash';
+
+export const isShortHanded = ({ mode }, { playerIds }) => playerIds.length < teamSize(mode);
 
 export function requireStatus(tournament, ...allowed) {
   if (allowed.includes(tournament.status)) return;
