@@ -1,13 +1,9 @@
 import { moneyDifferences } from '../domain/moneyAudit.js';
-import { db } from '../lib/admin.js';
 import { collection, pagesOf } from '../lib/firestore.js';
-import { readTournament } from '../tournaments/records.js';
+import { viewTournament } from '../tournaments/records.js';
 
-export async function auditTournament(tournamentId) {
-  const read = (transaction) =>
-    readTournament(transaction, tournamentId, 'entries', 'payments', 'payouts');
-  return moneyDifferences(await db().runTransaction(read, { readOnly: true }));
-}
+export const auditTournament = async (tournamentId) =>
+  moneyDifferences(await viewTournament(tournamentId, 'entries', 'payments', 'payouts'));
 
 /** Every place where cents in and cents out differ, as `{ id, what, expected, actual }`. */
 export async function auditMoney() {

@@ -1,1 +1,1 @@
-export {};
+export { changeEntry, enterTournament } from './entries.js';

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { FieldValue } from 'firebase-admin/firestore';
 import { collection, dataOf, doc, transact } from '../lib/firestore.js';
+import { atOneMoment } from '../lib/moment.js';
 import { denied, notFound } from '../lib/refusals.js';
 import { sendPush } from '../notifications/push.js';
 import { playerRef } from '../players/refs.js';
@@ -23,6 +24,10 @@ export async function readTournament(transaction, tournamentId, ...parts) {
   }
   return state;
 }
+
+/** The same as of one moment, without locking anything. */
+export const viewTournament = (tournamentId, ...parts) =>
+  atOneMoment((moment) => readTournament(moment, tournamentId, ...parts));
 
 export const hostedBy = (hostId, statuses) =>
   collection('tournaments')
