@@ -1,1 +1,4 @@
-export {};
+import { onRequest } from 'firebase-functions/https';
+import { portal } from './server.js';
+
+export const hostPortal = onRequest(portal);
