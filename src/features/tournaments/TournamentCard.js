@@ -1,0 +1,50 @@
+import { isCash } from '@basketball/functions/domain/tournaments.js';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/Card.js';
+import { Pill } from '../../components/Pill.js';
+import { Inline, Stack } from '../../components/Stack.js';
+import { Text } from '../../components/Text.js';
+import { formatDayAndTime, formatMoney, joinFacts } from '../../lib/format.js';
+
+const TONES = { Open: 'success', Live: 'warning', Completed: 'text', Cancelled: 'muted' };
+
+export function TournamentCard({ tournament, children, ...props }) {
+  const { t } = useTranslation('tournaments');
+  const { name, mode, status, startsAt, courtName, teams, maxTeams } = tournament;
+  return (
+    <Card
+      overline={joinFacts(mode, formatDayAndTime(startsAt))}
+      title={name}
+      detail={courtName}
+      right={<Pill label={t(`labels.${status}`)} tone={TONES[status]} />}
+      {...props}
+    >
+      <Inline spread wrap>
+        <Figure
+          label={t('teams')}
+          value={t('teamCount', { entered: teams.length, most: maxTeams })}
+        />
+        <Figure
+          label={t('fee')}
+          value={isCash(tournament) ? formatMoney(tournament.entryFeeCents) : t('labels.free')}
+        />
+        <Figure
+          label={t('prizePool')}
+          value={isCash(tournament) ? formatMoney(tournament.prizeCents) : t('noPrize')}
+        />
+      </Inline>
+      {children}
+    </Card>
+  );
+}
+
+const Figure = ({ label, value }) => (
+  <Stack gap="none">
+    <Text variant="caption" tone="muted">
+      {label}
+    </Text>
+    <Text variant="number" tone="accent">
+      {value}
+    </Text>
+  </Stack>
+);

@@ -1,0 +1,65 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button.js';
+import { Card } from '../../components/Card.js';
+import { ErrorNotice, Notice } from '../../components/Notice.js';
+import { Pill } from '../../components/Pill.js';
+import { Inline, Stack } from '../../components/Stack.js';
+import { Text } from '../../components/Text.js';
+import { formatDay, formatMoney, joinFacts } from '../../lib/format.js';
+import { claimPrize } from './api.js';
+import { OnlineButton } from './OnlineButton.js';
+import { PayoutAccountSheet } from './PayoutAccountSheet.js';
+import { describeProblem } from './problems.js';
+
+const TONES = { Available: 'accent', Processing: 'warning', Paid: 'success' };
+
+export function PayoutCard({ payout, account }) {
+  const { t } = useTranslation('wallet');
+  const { source, status, tournamentName, amountCents, createdAt } = payout;
+  return (
+    <Card
+      role="group"
+      aria-label={tournamentName}
+      overline={joinFacts(t(`source.${source}`), formatDay(createdAt))}
+      title={tournamentName}
+    >
+      <Inline spread wrap aria-live="polite">
+        <Text variant="figure">{formatMoney(amountCents)}</Text>
+        <Pill label={t(`payoutStatus.${status}`)} tone={TONES[status]} />
+      </Inline>
+      {status === 'Available' && <Claim payout={payout} account={account} />}
+    </Card>
+  );
+}
+
+function Claim({ payout, account }) {
+  const { t } = useTranslation('wallet');
+  const [isChoosing, setIsChoosing] = useState(false);
+  const claim = useMutation({ mutationFn: () => claimPrize(payout.id) });
+  const choose = () => setIsChoosing(true);
+
+  return (
+    <Stack gap="sm">
+      {payout.problem && (
+        <Notice tone="warning" message={t('returned', { why: describeProblem(payout.problem) })} />
+      )}
+      <ErrorNotice error={claim.error} />
+      <OnlineButton
+        label={t(`claim.${payout.source}`)}
+        busy={claim.isPending}
+        onPress={account ? () => claim.mutate() : choose}
+      />
+      {account && (
+        <Inline spread wrap>
+          <Text variant="caption" tone="muted">
+            {t('sentTo', { account: account.label })}
+          </Text>
+          <Button kind="link" label={t('changeAccount')} onPress={choose} />
+        </Inline>
+      )}
+      {isChoosing && <PayoutAccountSheet payout={payout} onClose={() => setIsChoosing(false)} />}
+    </Stack>
+  );
+}

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button.js';
+import { QueryList } from '../../components/QueryList.js';
+import { Screen } from '../../components/Screen.js';
+import { Segments } from '../../components/Segments.js';
+import { Stack } from '../../components/Stack.js';
+import { Empty } from '../../components/States.js';
+import { PAGE_SIZE, usePayoutAccount, usePayouts } from './api.js';
+import { PaymentHistory } from './PaymentHistory.js';
+import { PayoutCard } from './PayoutCard.js';
+
+const PARTS = ['prizes', 'history'];
+
+export function WalletScreen() {
+  const { t } = useTranslation('wallet');
+  const [part, setPart] = useState(PARTS[0]);
+  const options = PARTS.map((value) => ({ value, label: t(`parts.${value}`) }));
+  return (
+    <Screen title={t('title')} scroll={false}>
+      <Stack gap="sm" fill>
+        <Segments label={t('title')} options={options} value={part} onChange={setPart} />
+        {part === 'prizes' ? <Prizes /> : <PaymentHistory />}
+      </Stack>
+    </Screen>
+  );
+}
+
+function Prizes() {
+  const { t } = useTranslation('wallet');
+  const navigation = useNavigation();
+  const [count, setCount] = useState(PAGE_SIZE);
+  const payouts = usePayouts(count);
+  const { data: account } = usePayoutAccount();
+
+  return (
+    <QueryList
+      query={payouts}
+      renderRow={(payout) => <PayoutCard payout={payout} account={account} />}
+      onEndReached={() => payouts.data?.length === count && setCount(count + PAGE_SIZE)}
+      empty={
+        <Empty icon="trophy-outline" title={t('noPrizes.title')} hint={t('noPrizes.hint')}>
+          <Button
+            kind="link"
+            label={t('noPrizes.action')}
+            onPress={() => navigation.navigate('Tournaments')}
+          />
+        </Empty>
+      }
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import { chargeIdOf } from '@basketball/functions/domain/payments.js';
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { limit, orderBy, where } from 'firebase/firestore';
+import { call } from '../../lib/call.js';
+import { liveDoc, liveList, pagedList } from '../../lib/firestore.js';
+import { keptOnDevice } from '../../lib/queryClient.js';
+import { useMyId } from '../../lib/session.js';
+
+export const PAGE_SIZE = 20;
+
+const useMineNewestFirst = () => [where('playerId', '==', useMyId()), orderBy('createdAt', 'desc')];
+
+export const usePayouts = (count) =>
+  useQuery({
+    queryKey: ['payouts', count],
+    placeholderData: keepPreviousData,
+    ...liveList(['payouts'], ...useMineNewestFirst(), limit(count)),
+    ...keptOnDevice,
+  });
+
+export const usePayments = () =>
+  useInfiniteQuery({
+    queryKey: ['payments'],
+    staleTime: 0,
+    ...pagedList(['payments'], PAGE_SIZE, ...useMineNewestFirst()),
+  });
+
+export const useCharge = (entryId) =>
+  useQuery({
+    queryKey: ['charge', entryId],
+    enabled: Boolean(entryId),
+    ...liveDoc(['payments', chargeIdOf(entryId)]),
+  });
+
+/** Where prizes are sent, or null before the first claim. */
+export const usePayoutAccount = () =>
+  useQuery({
+    queryKey: ['payoutAccount'],
+    ...liveDoc(['payoutAccounts', useMyId()]),
+    ...keptOnDevice,
+  });
+
+export const usePaymentMethods = () =>
+  useQuery({ queryKey: ['paymentMethods'], queryFn: () => call('getPaymentMethods') });
+
+export const claimPrize = (payoutId, methodId) => call('claimPrize', { payoutId, methodId });
