@@ -3,6 +3,9 @@
 
 export const RESULTS_PER_PAGE = 250;
 
+/** How many of the newest pages each chart reads. */
+export const CHART_PAGES = { profile: 2, stats: 40 };
+
 const NUMBERS = ['playedAt', 'gain', 'pointsFor', 'pointsAgainst', 'opponentRating'];
 
 export const pageOf = (sequence) => Math.floor((sequence - 1) / RESULTS_PER_PAGE);

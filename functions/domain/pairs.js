@@ -19,9 +19,13 @@ export const pairsIn = (changes) =>
       })),
   );
 
-/** One mode's counts as `playerId` sees them. */
-export function recordWith(counts, playerId, otherId) {
-  const { firstWon = 0, secondWon = 0, bothWon = 0, bothLost = 0 } = counts ?? {};
-  const [wins, losses] = playerId < otherId ? [firstWon, secondWon] : [secondWon, firstWon];
-  return { against: { wins, losses }, beside: { wins: bothWon, losses: bothLost } };
+/** A pair's games in some `modes`, as one of its two players sees them. */
+export function recordWith(pair, modes, playerId) {
+  const count = (ending) => modes.reduce((sum, mode) => sum + (pair[mode]?.[ending] ?? 0), 0);
+  const [own, other] =
+    playerId === pair.playerIds[0] ? ['firstWon', 'secondWon'] : ['secondWon', 'firstWon'];
+  return {
+    against: { wins: count(own), losses: count(other) },
+    beside: { wins: count('bothWon'), losses: count('bothLost') },
+  };
 }

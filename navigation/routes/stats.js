@@ -1,1 +1,3 @@
-export const screens = {};
+import { StatsScreen } from '../../src/features/stats/StatsScreen.js';
+
+export const screens = { Stats: { screen: StatsScreen, path: 'players/:playerId/stats' } };

@@ -1,0 +1,86 @@
+import { GAMES_TO_RANK } from '@basketball/functions/domain/board.js';
+import { START_RATING, gamesPlayed } from '@basketball/functions/domain/elo.js';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button.js';
+import { Card } from '../../components/Card.js';
+import { Inline, Stack } from '../../components/Stack.js';
+import { Empty } from '../../components/States.js';
+import { Text } from '../../components/Text.js';
+import { joinFacts } from '../../lib/format.js';
+import { useRank } from '../rankings/api.js';
+import { topPercent } from './labels.js';
+import { isPlayed } from './modes.js';
+
+/** A mode's rating and rank, over the chart in `children` once there is a game to draw. */
+export function RatingPanel({ modeRating, children }) {
+  const { t } = useTranslation('stats');
+  const { mode, rating, sortKey } = modeRating;
+  if (!isPlayed(modeRating)) {
+    return (
+      <Card>
+        <Empty
+          icon="analytics-outline"
+          title={t('empty.title', { mode })}
+          hint={t('empty.hint', { rating: START_RATING })}
+        />
+      </Card>
+    );
+  }
+  const gamesLeft = GAMES_TO_RANK - gamesPlayed(modeRating);
+  return (
+    <Card>
+      <Inline spread wrap>
+        <Stack gap="none">
+          <Muted>{t('modeRating', { mode })}</Muted>
+          <Text variant="score">{rating}</Text>
+        </Stack>
+        <Stack gap="none" style={styles.rank}>
+          {/* The key has the rank asked for again when the rating moves. */}
+          {gamesLeft > 0 ? (
+            <Unranked gamesLeft={gamesLeft} />
+          ) : (
+            <Rank key={sortKey} modeRating={modeRating} />
+          )}
+        </Stack>
+      </Inline>
+      {children}
+    </Card>
+  );
+}
+
+function Unranked({ gamesLeft }) {
+  const { t } = useTranslation('stats');
+  return (
+    <>
+      <Text variant="heading">{t('rank.unranked')}</Text>
+      <Muted>{t('rank.gamesLeft', { count: gamesLeft })}</Muted>
+    </>
+  );
+}
+
+function Rank({ modeRating: { playerId, mode } }) {
+  const { t } = useTranslation('stats');
+  const { data: place, isError, isFetching, refetch } = useRank(playerId, mode);
+  if (!place && isError) {
+    return (
+      <Button kind="link" label={t('rank.retry')} busy={isFetching} onPress={() => refetch()} />
+    );
+  }
+  const percent = place?.rank ? topPercent(place) : null;
+  return (
+    <>
+      <Muted>{t('rank.title')}</Muted>
+      <Text variant="figure" tone="accent">
+        {percent ? t('rank.place', place) : t('noValue')}
+      </Text>
+      {percent && (
+        <Muted>{joinFacts(t('rank.of', place), percent < 100 && t('rank.top', { percent }))}</Muted>
+      )}
+    </>
+  );
+}
+
+const Muted = (props) => <Text variant="caption" tone="muted" {...props} />;
+
+const styles = StyleSheet.create({ rank: { flexShrink: 1, alignItems: 'flex-end' } });
