@@ -7,7 +7,7 @@ import { EXPIRED, isOverdue } from './outcomes.js';
 import { gameOf, gameRef } from './refs.js';
 import { closeIfPending } from './settle.js';
 
-export const GAMES_AT_ONCE = 50;
+export const GAMES_AT_ONCE = 25;
 
 async function expireOrRemind(game) {
   if (isOverdue(game, Date.now())) {

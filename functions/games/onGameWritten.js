@@ -1,4 +1,5 @@
 import { whenWritten } from '../lib/triggers.js';
+import { notePlayed } from '../search/knownPeople.js';
 import { admitGame } from './admit.js';
 import { announceStatus } from './announce.js';
 import { followEdit } from './moderation.js';
@@ -16,8 +17,10 @@ export const onGameWritten = whenWritten('games/{gameId}', async ({ data, params
     await followEdit(gameId);
   } else if (!before) {
     await admitGame(gameId);
+    await notePlayed(after);
   } else if (after.revision !== before.revision) {
     await announceStatus(after);
+    await notePlayed(after);
     // Nobody can have given stars before a game's first outcome.
     if (after.revision > 1) await recountStars(gameId);
   }

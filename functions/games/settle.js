@@ -36,8 +36,11 @@ export async function prepareSettlement(transaction, game, wanted) {
         transaction.update(gameRef(id), outcomeFields(replacedBy(game.id)));
       }
     }
-    const ratedAs = counts ? fingerprintOf(game) : FieldValue.delete();
-    transaction.update(gameRef(game.id), { ...outcomeFields(outcome), ratedAs });
+    transaction.update(gameRef(game.id), {
+      ...outcomeFields(outcome),
+      ratedAs: counts ? fingerprintOf(game) : FieldValue.delete(),
+      ...(counts && { correctedBy: FieldValue.delete() }),
+    });
     return outcome;
   };
 }

@@ -1,7 +1,9 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { standingFields } from '../domain/board.js';
+import { gamesPlayed } from '../domain/elo.js';
 import { pageOf, resultOf, toLine } from '../domain/history.js';
 import { pairsIn } from '../domain/pairs.js';
+import { modeRatingRef, playerRef } from '../players/refs.js';
 import { changeRef, historyRef, pairRef } from './refs.js';
 
 // History and pair records are merged into, never read, so a game costs the same at any age.
@@ -37,9 +39,14 @@ export function strikeChanges(transaction, changes) {
   countPairs(transaction, changes, -1);
 }
 
-/** The fields of a ModeRating that follow from its record. */
-export const recordFields = (record) => ({
-  ...record,
-  ...standingFields(record),
-  updatedAt: FieldValue.serverTimestamp(),
-});
+/** Writes a ModeRating, with the fields that boards sort by and the copy that search rows show. */
+export function saveModeRating(transaction, modeRating) {
+  const { playerId, mode, rating } = modeRating;
+  transaction.set(modeRatingRef(playerId, mode), {
+    ...modeRating,
+    ...standingFields(modeRating),
+    updatedAt: FieldValue.serverTimestamp(),
+  });
+  const shown = gamesPlayed(modeRating) > 0 ? rating : FieldValue.delete();
+  transaction.update(playerRef(playerId), { [`ratings.${mode}`]: shown });
+}

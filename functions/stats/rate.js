@@ -4,7 +4,7 @@ import { playersOf, pointsOf } from '../domain/games.js';
 import { resultOf } from '../domain/history.js';
 import { NEW_RECORD, addResult } from '../domain/stats.js';
 import { modeRatingRef, playerRef } from '../players/refs.js';
-import { enterChanges, recordFields } from './entries.js';
+import { enterChanges, saveModeRating } from './entries.js';
 
 async function readLineup(transaction, game, unwritten) {
   const playerIds = playersOf(game);
@@ -49,11 +49,11 @@ export async function prepareRating(transaction, game, unwritten = {}) {
     enterChanges(transaction, changes);
     for (const change of changes) {
       const { playerId, sequence } = change;
-      transaction.set(modeRatingRef(playerId, mode), {
+      saveModeRating(transaction, {
         playerId,
         mode,
         sequence,
-        ...recordFields(addResult(records[playerId], resultOf(change))),
+        ...addResult(records[playerId], resultOf(change)),
         ...boardFields(players[playerId]),
       });
     }

@@ -2,7 +2,7 @@ import { resultsIn } from '../domain/history.js';
 import { NEW_RECORD, addResult } from '../domain/stats.js';
 import { pagesOf } from '../lib/firestore.js';
 import { modeRatingRef, playerRef } from '../players/refs.js';
-import { recordFields, strikeChanges } from './entries.js';
+import { saveModeRating, strikeChanges } from './entries.js';
 import { changesOfGame, ownedBy } from './refs.js';
 
 const PAGES_IN_MEMORY = 8;
@@ -28,12 +28,13 @@ async function undo(transaction, change) {
   );
   if (!player.exists || !rating.exists) return null;
   const record = {
+    ...rating.data(),
     rating: rating.get('rating') - (after - before),
     wins: rating.get('wins') - Number(won),
     losses: rating.get('losses') - Number(!won),
     stats: await statsWithout(change),
   };
-  return { change, ref: rating.ref, record };
+  return { change, id: rating.id, record };
 }
 
 /**
@@ -47,10 +48,10 @@ export async function prepareTakeBack(transaction, gameId) {
   const changes = undone.map(({ change }) => change);
 
   return {
-    records: Object.fromEntries(undone.map(({ ref, record }) => [ref.id, record])),
+    records: Object.fromEntries(undone.map(({ id, record }) => [id, record])),
     write() {
       strikeChanges(transaction, changes);
-      for (const { ref, record } of undone) transaction.update(ref, recordFields(record));
+      for (const { record } of undone) saveModeRating(transaction, record);
     },
   };
 }
