@@ -1,0 +1,1 @@
+export { Radar as NearbyMap } from './Radar.js';
