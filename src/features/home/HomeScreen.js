@@ -8,6 +8,8 @@ import { OpenGames } from '../games/OpenGames.js';
 import { useMe } from '../players/api.js';
 import { nameOf } from '../players/labels.js';
 import { AdSlot } from '../pro/AdSlot.js';
+import { UpcomingGames } from '../schedule/UpcomingGames.js';
+import { RatingCard } from '../stats/RatingCard.js';
 import { QuoteTicker } from './QuoteTicker.js';
 import { Shortcuts } from './Shortcuts.js';
 
@@ -38,8 +40,10 @@ export function HomeScreen({ navigation }) {
       }
     >
       <QuoteTicker />
+      <RatingCard />
       <Shortcuts />
       <OpenGames />
+      <UpcomingGames />
       <AdSlot />
     </Screen>
   );

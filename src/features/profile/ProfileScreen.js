@@ -5,6 +5,8 @@ import { Empty, QueryView } from '../../components/States.js';
 import { useMyId } from '../../lib/session.js';
 import { PlayerHighlights } from '../highlights/PlayerHighlights.js';
 import { useLivePlayer } from '../players/api.js';
+import { HostedSeries } from '../schedule/HostedSeries.js';
+import { StatsSummary } from '../stats/StatsSummary.js';
 import { BlockButton, OwnActions, VisitorActions } from './ProfileActions.js';
 import { ProfileHeader } from './ProfileHeader.js';
 
@@ -34,7 +36,9 @@ export function ProfileScreen({ navigation, route }) {
           <>
             <ProfileHeader player={player} />
             {isMine ? <OwnActions /> : <VisitorActions playerId={playerId} />}
+            <StatsSummary playerId={playerId} />
             <PlayerHighlights playerId={playerId} />
+            <HostedSeries playerId={playerId} />
           </>
         )}
       </QueryView>
