@@ -9,6 +9,7 @@ export const ANSWER_WITHIN = 72 * HOUR;
 export const REMIND_WITH_LEFT = 24 * HOUR;
 export const TWIN_WINDOW = 12 * HOUR;
 export const MAX_CORRECTIONS = 20;
+export const STARS = { min: 1, max: 5 };
 
 export const playersOf = ({ teamA, teamB }) => [...teamA, ...teamB];
 
