@@ -41,6 +41,7 @@ export async function startEmulators(stack, { flags = [], beforeStop } = {}) {
     env: {
       ...quietEnv,
       VSCODE_WEBHOOK_PORT: String(stack.ports.hub),
+      FUNCTIONS_DISCOVERY_TIMEOUT: '60',
       // Each concurrent call gets a Node process of its own.
       FUNCTIONS_EMULATOR_PARALLEL: '5',
     },
@@ -65,7 +66,13 @@ export async function startEmulators(stack, { flags = [], beforeStop } = {}) {
   cli.then(() => stopping ?? exitWith(`The emulators stopped. See ${resolve(logFile)}.`));
 
   await new Promise((ready) => {
-    cli.all.on('data', (output) => String(output).includes('All emulators ready') && ready());
+    cli.all.on('data', (output) => {
+      if (output.includes('All emulators ready')) ready();
+      // The CLI would carry on, and answer every call with a 404.
+      if (!isReady && output.includes('Failed to load function definition')) {
+        exitWith(`The functions did not load. See ${resolve(logFile)}.`);
+      }
+    });
   });
   isReady = true;
   return { stop };

@@ -46,6 +46,7 @@ export async function renderScreen(component, { params, me = ME, players = [], c
   onlineManager.setOnline(false);
   useSession.setState({ authId: 'auth', playerId: me.id });
   await openAccountStores(me.id);
+  queryClient.setQueryData(['reducedMotion'], true);
   for (const player of [me, ...players]) queryClient.setQueryData(['player', player.id], player);
   for (const [queryKey, answer] of cached) queryClient.setQueryData(queryKey, answer);
 
