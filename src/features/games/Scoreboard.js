@@ -6,6 +6,7 @@ import { Field } from '../../components/Field.js';
 import { Inline, Stack } from '../../components/Stack.js';
 import { Text } from '../../components/Text.js';
 import { colors, glow, radius, size, space, typography } from '../../theme/tokens.js';
+import { sideTitle } from './labels.js';
 
 // Three digits fill a panel on a small phone, and are already three times the size of body text.
 const MAX_SCALE = 1.3;
@@ -43,14 +44,14 @@ export function Score({ title, score, won }) {
 }
 
 /** The scoreboard as two fields of a form, whose names are `own` and `other`. */
-export function ScoreFields({ form: { control, setFocus }, own, other, autoFocus }) {
+export function ScoreFields({ form: { control, setFocus }, mode, own, other, autoFocus }) {
   const { t } = useTranslation('games');
   const ours = useController({ control, name: own });
   const theirs = useController({ control, name: other });
   return (
     <Field error={(ours.fieldState.error ?? theirs.fieldState.error)?.message}>
       <Sides>
-        <Side title={t('side.own')}>
+        <Side title={sideTitle('own', mode)}>
           <ScoreInput
             controller={ours}
             aria-label={t('ownScore')}
@@ -60,7 +61,7 @@ export function ScoreFields({ form: { control, setFocus }, own, other, autoFocus
             onSubmitEditing={() => setFocus(other)}
           />
         </Side>
-        <Side title={t('side.other')}>
+        <Side title={sideTitle('other', mode)}>
           <ScoreInput controller={theirs} aria-label={t('otherScore')} returnKeyType="done" />
         </Side>
       </Sides>

@@ -4,7 +4,7 @@ import { accountStore } from '../../lib/accountStore.js';
 import { myId } from '../../lib/session.js';
 import { blankDraft } from './drafts.js';
 
-const store = accountStore('gameDraft', { draft: null, setAside: null, lastMode: MODES[0] });
+const store = accountStore('gameDraft', { draft: null, setAside: [], lastMode: MODES[0] });
 
 export function currentDraft() {
   const { draft, lastMode } = store.getState();
@@ -15,15 +15,15 @@ export const keepDraft = (draft) => store.setState({ draft, lastMode: draft.mode
 
 /** Drops the draft, and brings back the one that it had set aside. */
 export const finishDraft = () =>
-  store.setState(({ setAside }) => ({ draft: setAside, setAside: null }));
+  store.setState(({ setAside: [draft = null, ...setAside] }) => ({ draft, setAside }));
 
 /** Opens Log game on a filled-in draft. A game that was being typed waits until that one is done. */
 export function useOpenDraft() {
   const navigation = useNavigation();
   return (next) => {
-    const { draft } = store.getState();
+    const { draft, setAside } = store.getState();
     const isTypedGame = draft && !draft.correctionOf && (draft.scoreA || draft.scoreB);
-    if (isTypedGame) store.setState({ setAside: draft });
+    if (isTypedGame) store.setState({ setAside: [draft, ...setAside] });
     keepDraft(next);
     navigation.navigate('LogGame');
   };

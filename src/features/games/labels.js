@@ -1,4 +1,5 @@
 import { expiresAt } from '@basketball/functions/domain/games.js';
+import { teamSize } from '@basketball/functions/domain/modes.js';
 import { HOUR, MINUTE } from '@basketball/functions/domain/time.js';
 import i18next from 'i18next';
 import { seenBy } from './sides.js';
@@ -22,9 +23,14 @@ export function scoreLine(game, playerId) {
   return i18next.t('games:score', { own: own.score, other: other.score });
 }
 
-/** What to call the two sides that `seenBy` gives. */
-export function sideTitles({ own, other, played }) {
-  const title = (side, { won }) =>
-    i18next.t(played ? `games:side.${side}` : `games:side.${won ? 'winners' : 'losers'}`);
-  return { own: title('own', own), other: title('other', other) };
+/** What to call a side (own, other, winners or losers), which in 1v1 is one player. */
+export const sideTitle = (side, mode) => i18next.t(`games:side.${side}`, { count: teamSize(mode) });
+
+/** Both sides with a `title`, the viewer's first. Onlookers see winners and losers. */
+export function titledSides(game, viewerId) {
+  const { own, other, played } = seenBy(game, viewerId);
+  return Object.entries({ own, other }).map(([name, side]) => {
+    const result = side.won ? 'winners' : 'losers';
+    return { ...side, title: sideTitle(played ? name : result, game.mode) };
+  });
 }

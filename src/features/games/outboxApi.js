@@ -43,7 +43,7 @@ export function useQueueGame() {
   const [id] = useState(() => randomUUID());
   return async (game) => {
     await games.enqueue({ id, lane, payload: game });
-    rememberPeople(playersOf(game).slice(1), 'played', game.playedAt);
+    rememberPeople(playersOf(game), 'played', game.playedAt);
     return id;
   };
 }

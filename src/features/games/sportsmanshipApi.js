@@ -16,8 +16,12 @@ export const useGivenRatings = (game) =>
     ),
   });
 
-export function rateOpponent({ gameId, rateeId, stars }) {
+/** `chosen` is `{ [playerId]: stars }`. */
+export function rateOpponents(gameId, chosen) {
   const raterId = myId();
-  const path = ['sportsmanshipRatings', [gameId, raterId, rateeId].join('_')];
-  return request(() => createOnce(path, { gameId, raterId, rateeId, stars }));
+  const rate = ([rateeId, stars]) => {
+    const path = ['sportsmanshipRatings', [gameId, raterId, rateeId].join('_')];
+    return createOnce(path, { gameId, raterId, rateeId, stars });
+  };
+  return request(() => Promise.all(Object.entries(chosen).map(rate)));
 }

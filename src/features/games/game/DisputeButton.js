@@ -45,7 +45,7 @@ export function DisputeButton({ game }) {
           <Text variant="label" tone="muted">
             {t('dispute.rightScore')}
           </Text>
-          <ScoreFields form={form} own="scoreB" other="scoreA" />
+          <ScoreFields form={form} mode={game.mode} own="scoreB" other="scoreA" />
           <Button
             kind="primary"
             label={t('dispute.send')}

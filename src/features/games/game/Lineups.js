@@ -1,4 +1,5 @@
 import { PROVISIONAL_GAMES, winChance } from '@basketball/functions/domain/elo.js';
+import { teamSize } from '@basketball/functions/domain/modes.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,20 +9,19 @@ import { Unanswered } from '../../../components/States.js';
 import { Text } from '../../../components/Text.js';
 import { useMyId } from '../../../lib/session.js';
 import { PlayerRow } from '../../players/PlayerRow.js';
-import { percentOf, sideTitles, signed } from '../labels.js';
+import { percentOf, signed, titledSides } from '../labels.js';
 import { useModeRating, useRatingChanges } from '../ratingsApi.js';
-import { seenBy } from '../sides.js';
 
 /** Both teams. Once the game is verified, each player's rating before and after, and why. */
 export function Lineups({ game }) {
-  const view = seenBy(game, useMyId());
-  const titles = sideTitles(view);
+  const sides = titledSides(game, useMyId());
   const query = useRatingChanges(game);
   const changes = game.status === 'Verified' ? query.data : [];
   return (
     <>
-      <Team title={titles.own} game={game} changes={changes} {...view.own} />
-      <Team title={titles.other} game={game} changes={changes} {...view.other} />
+      {sides.map((side) => (
+        <Team key={side.title} game={game} changes={changes} {...side} />
+      ))}
       {!changes && <Unanswered query={query} />}
     </>
   );
@@ -55,7 +55,7 @@ function Why({ changes, mode }) {
   const percent = percentOf(winChance(teamAverage, opponentAverage));
   const sentences = [
     t('why.chance', {
-      count: changes.length,
+      count: teamSize(mode),
       own: Math.round(teamAverage),
       other: Math.round(opponentAverage),
       percent,

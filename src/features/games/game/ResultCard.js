@@ -1,27 +1,28 @@
 import { DAILY_LIMIT } from '@basketball/functions/domain/limits.js';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card.js';
-import { Stack } from '../../../components/Stack.js';
+import { Inline, Stack } from '../../../components/Stack.js';
 import { Text } from '../../../components/Text.js';
 import { useMyId } from '../../../lib/session.js';
 import { usePlayerName } from '../../players/labels.js';
 import { useProposedScore } from '../api.js';
-import { scoreLine, sideTitles, timeLeft } from '../labels.js';
+import { scoreLine, signed, timeLeft, titledSides } from '../labels.js';
+import { useRatingChanges } from '../ratingsApi.js';
 import { Score, Sides } from '../Scoreboard.js';
-import { seenBy, statusAt } from '../sides.js';
+import { statusAt } from '../sides.js';
 import { Stakes } from '../Stakes.js';
 import { StatusPill } from '../StatusPill.js';
 
-/** The scoreboard, where the game stands, and while it is open, what rides on it. */
+/** The scoreboard, where the game stands, and what it means for your rating. */
 export function ResultCard({ game, now }) {
-  const view = seenBy(game, useMyId());
-  const titles = sideTitles(view);
+  const sides = titledSides(game, useMyId());
   const status = statusAt(game, now);
   return (
     <Card>
       <Sides>
-        <Score title={titles.own} {...view.own} />
-        <Score title={titles.other} {...view.other} />
+        {sides.map((side) => (
+          <Score key={side.title} {...side} />
+        ))}
       </Sides>
       <Stack gap="sm" centered aria-live="polite">
         <StatusPill status={status} unsent={status === 'Pending' ? game.unsent : undefined} />
@@ -29,6 +30,7 @@ export function ResultCard({ game, now }) {
       </Stack>
       {status === 'Disputed' && <Objection game={game} />}
       {status === 'Pending' && <Stakes game={game} />}
+      {status === 'Verified' && <OwnChange game={game} />}
     </Card>
   );
 }
@@ -79,5 +81,25 @@ function Objection({ game }) {
         </Text>
       )}
     </Stack>
+  );
+}
+
+function OwnChange({ game }) {
+  const { t } = useTranslation('games');
+  const me = useMyId();
+  const change = useRatingChanges(game).data?.find(({ playerId }) => playerId === me);
+  if (!change) return null;
+  return (
+    <Inline accessible wrap spread>
+      <Text variant="section" tone="muted">
+        {t('game.ratingAfter')}
+      </Text>
+      <Inline gap="md">
+        <Text variant="number" tone={change.won ? 'success' : 'danger'}>
+          {signed(change.after - change.before, change.won)}
+        </Text>
+        <Text variant="figure">{change.after}</Text>
+      </Inline>
+    </Inline>
   );
 }

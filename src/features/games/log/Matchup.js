@@ -5,6 +5,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card.js';
 import { PlayerPickerSheet } from '../../players/picker/PlayerPickerSheet.js';
+import { sideTitle } from '../labels.js';
 import { ScoreFields, Sides } from '../Scoreboard.js';
 import { Stakes } from '../Stakes.js';
 import { Bench } from './Bench.js';
@@ -18,6 +19,7 @@ function useTeam(side, { form: { control }, game, knownGames, now }) {
   const wanted = { me: game.submittedBy, side, taken: playersOf(game), now };
   return {
     side,
+    title: sideTitle(side, game.mode),
     playerIds: field.value,
     vacancies: teamSize(game.mode) - field.value.length,
     suggestions: suggestPlayers(knownGames, wanted),
@@ -44,7 +46,7 @@ export function Matchup(props) {
   return (
     <>
       <Card>
-        <ScoreFields form={form} own="scoreA" other="scoreB" autoFocus={areFull} />
+        <ScoreFields form={form} mode={game.mode} own="scoreA" other="scoreB" autoFocus={areFull} />
         <Sides>
           {teams.map((team) => (
             <TeamSlots key={team.side} team={team} onAdd={() => setSearchedSide(team.side)} />

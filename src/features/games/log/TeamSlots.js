@@ -10,11 +10,11 @@ import { colors, radius, size, space } from '../../../theme/tokens.js';
 import { usePlayerName } from '../../players/labels.js';
 
 /** One side's column: its players, whom a tap takes off, and a slot for each one missing. */
-export function TeamSlots({ team: { side, playerIds, vacancies, error, remove }, onAdd }) {
+export function TeamSlots({ team: { side, title, playerIds, vacancies, error, remove }, onAdd }) {
   const { t } = useTranslation('games');
   return (
     <Field fill error={error}>
-      <Stack gap="xs" role="group" aria-label={t(`side.${side}`)}>
+      <Stack gap="xs" role="group" aria-label={title}>
         {playerIds.map((playerId) => (
           <TakenSlot key={playerId} playerId={playerId} onRemove={() => remove(playerId)} />
         ))}
@@ -42,15 +42,15 @@ function TakenSlot({ playerId, onRemove }) {
   if (playerId === useMyId()) {
     return (
       <View style={[styles.slot, styles.mine]}>
-        <Text variant="label" tone="accent">
-          {t('players:you')}
+        <Text variant="label" tone="accent" style={styles.name}>
+          {name}
         </Text>
       </View>
     );
   }
   return (
     <Touchable label={t('log.remove', { name })} onPress={onRemove} style={styles.slot}>
-      <Text variant="label" numberOfLines={2} style={styles.name}>
+      <Text variant="label" style={styles.name}>
         {name}
       </Text>
       <Icon name="close" tone="muted" size={size.iconSmall} />
@@ -75,5 +75,5 @@ const styles = StyleSheet.create({
     borderColor: colors.accentHairline,
     backgroundColor: colors.none,
   },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
 });

@@ -1,5 +1,6 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button.js';
 import { Chip } from '../../../components/Chip.js';
 import { DateField } from '../../../components/DateField';
 import { Field } from '../../../components/Field.js';
@@ -31,6 +32,9 @@ export function WhenAndWhere({ form: { control, setValue }, game, knownGames }) 
           <DateField mode="date" label={t('log.date')} {...when} />
           <DateField mode="time" label={t('log.time')} {...when} />
         </Inline>
+        {field.value !== null && (
+          <Button kind="link" label={t('log.useNow')} onPress={() => field.onChange(null)} />
+        )}
       </Field>
       <Stack gap="sm">
         <FormTextField
