@@ -1,33 +1,12 @@
-import { playersOf } from '@basketball/functions/domain/games.js';
-import { teamSize } from '@basketball/functions/domain/modes.js';
 import { useState } from 'react';
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card.js';
 import { PlayerPickerSheet } from '../../players/picker/PlayerPickerSheet.js';
-import { sideTitle } from '../labels.js';
 import { ScoreFields, Sides } from '../Scoreboard.js';
 import { Stakes } from '../Stakes.js';
 import { Bench } from './Bench.js';
-import { suggestPlayers } from './suggestions.js';
 import { TeamSlots } from './TeamSlots.js';
-
-const FIELDS = { own: 'teamA', other: 'teamB' };
-
-function useTeam(side, { form: { control }, game, knownGames, now }) {
-  const { field, fieldState } = useController({ control, name: FIELDS[side] });
-  const wanted = { me: game.submittedBy, side, taken: playersOf(game), now };
-  return {
-    side,
-    title: sideTitle(side, game.mode),
-    playerIds: field.value,
-    vacancies: teamSize(game.mode) - field.value.length,
-    suggestions: suggestPlayers(knownGames, wanted),
-    error: fieldState.error?.message,
-    add: (playerId) => field.onChange([...new Set([...field.value, playerId])]),
-    remove: (playerId) => field.onChange(field.value.filter((other) => other !== playerId)),
-  };
-}
+import { useTeam } from './useTeam.js';
 
 /** The scoreboard that you fill in: both scores, both teams, and what is at stake. */
 export function Matchup(props) {
@@ -62,7 +41,7 @@ export function Matchup(props) {
             playerId,
             note: t(`log.note.${isToday ? 'today' : side}`),
           }))}
-          excludedIds={playersOf(game)}
+          excludedIds={[game.submittedBy, ...searched.playerIds]}
           onPick={pick}
           onClose={() => setSearchedSide(null)}
         />
