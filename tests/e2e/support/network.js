@@ -4,6 +4,8 @@ const isAppFile = ({ origin }) => origin === localStack().webUrl;
 
 /** No signal. The app's own files still load, since a phone has them installed. */
 export async function goOffline(page) {
+  // Chromium takes a page served this way for a public one, which must ask to reach the emulators.
+  await page.context().grantPermissions(['local-network-access']);
   await page
     .context()
     .route(isAppFile, async (route) => route.fulfill({ response: await route.fetch() }));
