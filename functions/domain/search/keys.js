@@ -1,6 +1,7 @@
 import { nameIdentity } from '../names.js';
 import { foldName, rotated } from './fold.js';
-import { MIN_LETTERS } from './match.js';
+import { MIN_INSIDE_LETTERS } from './match.js';
+import { MIN_SLIP_LETTERS } from './slips.js';
 
 /** A key that lists this many players takes no more. They are found by their rarer keys. */
 export const KEY_CAPACITY = 100;
@@ -16,7 +17,7 @@ const MAX_GRAMS = 30;
 const upTo = (count) => Array.from({ length: count }, (_, index) => index);
 const headOf = (letters) => letters.slice(0, HEAD);
 
-const exactKey = (identity) => `exact ${identity}`;
+const exactKey = (text) => `exact ${nameIdentity(text)}`;
 const startKey = (letters) => `start ${letters}`;
 const homeKey = (home, letters) => `home ${home} ${letters}`;
 
@@ -38,27 +39,33 @@ const pairKeys = (heads) =>
  * and the gaps overlap by a letter, so that a swap falls within one.
  */
 const slipKeys = (letters, length = letters.length) =>
-  upTo(length < MIN_LETTERS.near ? 0 : SLIP_PARTS).map((part) => {
+  upTo(length < MIN_SLIP_LETTERS ? 0 : SLIP_PARTS).map((part) => {
     const [first, last] = [part, part + 1].map((n) => Math.round((n * (length - 1)) / SLIP_PARTS));
     const ending = letters.slice(letters.length - (length - 1 - last));
     return `slip ${length} ${letters.slice(0, first)}_${ending}`;
   });
 
+/** What can be typed with a slip: the whole name from any of its words, or one longer word. */
+const spellingsOf = (name, moreWords = []) => [
+  ...name.starts.map((start) => rotated(name, start)),
+  ...[...name.words, ...moreWords].filter(({ length }) => length > MIN_SLIP_LETTERS),
+];
+
 /** The keys that list a player. */
 export function keysOfEntry({ displayName, home }) {
   const name = foldName(displayName);
   const heads = name.starts.map((start) => headOf(name.letters.slice(start)));
-  const writtenWords = displayName.split(' ').map((word) => foldName(word).letters);
+  const spacedWords = displayName.split(' ').map((word) => foldName(word).letters);
   const spellings = [
-    ...name.starts.map((start) => rotated(name, start)),
-    ...[...name.words, ...writtenWords].filter(({ length }) => length > MIN_LETTERS.near),
+    ...spellingsOf(name, spacedWords),
+    ...(name.native ? spellingsOf(name.native) : []),
   ];
   const keys = [
-    exactKey(nameIdentity(displayName)),
+    exactKey(displayName),
     ...heads.flatMap((head) => upTo(head.length).map((last) => startKey(head.slice(0, last + 1)))),
     ...heads.flatMap((head) => [homeKey(home, head[0]), homeKey(home, head)]),
     ...pairKeys(heads),
-    ...gramKeys(name.letters.slice(1), MIN_LETTERS.inside),
+    ...gramKeys(name.letters.slice(1), MIN_INSIDE_LETTERS),
     ...gramKeys(name.letters.slice(1), LONG_GRAM),
     ...spellings.flatMap((spelling) => slipKeys(spelling)),
   ];
@@ -71,16 +78,17 @@ const spreadOver = (items, count) =>
     : upTo(count).map((step) => items[Math.round((step * (items.length - 1)) / (count - 1))]);
 
 /** The keys to read for a folded query. However long it is, there are at most 20. */
-export function keysOfQuery({ identity, letters, words }) {
+export function keysOfQuery({ written, letters, words, native }) {
   const longestWords = [...words].sort((a, b) => b.length - a.length).slice(0, WORDS_READ);
-  const gramSize = letters.length < LONG_GRAM ? MIN_LETTERS.inside : LONG_GRAM;
-  const slips = letters.length < MIN_LETTERS.near ? [] : [-1, 0, 1];
+  const gramSize = letters.length < LONG_GRAM ? MIN_INSIDE_LETTERS : LONG_GRAM;
+  const typed = native?.letters ?? letters;
+  const slips = typed.length < MIN_SLIP_LETTERS ? [] : [-1, 0, 1];
   const keys = [
-    exactKey(identity),
+    exactKey(written),
     startKey(headOf(letters)),
     ...pairKeys(longestWords.map(headOf)),
     ...spreadOver(gramKeys(letters, gramSize), GRAMS_READ),
-    ...slips.flatMap((change) => slipKeys(letters, letters.length + change)),
+    ...slips.flatMap((change) => slipKeys(typed, typed.length + change)),
   ];
   return [...new Set(keys)];
 }

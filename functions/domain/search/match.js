@@ -1,33 +1,31 @@
-import { foldName, rotated } from './fold.js';
+import { isWordBreak, sharedLength } from './fold.js';
+import { likeliestSlip } from './slips.js';
 
 export const TIER = { exact: 0, start: 1, inside: 2, near: 3 };
 
-/** Fewer letters than these would match nearly everyone. */
-export const MIN_LETTERS = { inside: 3, near: 3, nearUnfinished: 5 };
+/** Fewer letters than these are inside nearly every name. */
+export const MIN_INSIDE_LETTERS = 3;
 
-const CHARACTER = /\P{M}\p{M}*|\p{M}+/gu;
+const tierOfStart = (query, name) =>
+  query.letters.length === name.letters.length ? TIER.exact : TIER.start;
 
-function sharedLength(one, other) {
-  let length = 0;
-  while (length < one.length && one[length] === other[length]) length += 1;
-  return length;
-}
+/** Whether the name has a break wherever the query has one, if the query lies in it at `start`. */
+const breaksAgree = (query, name, start) =>
+  query.starts.slice(1).every((at) => isWordBreak(name, start + at));
 
-function matchNameStart(query, name) {
+function matchNameStart(query, name, looseness) {
   if (!name.letters.startsWith(query.letters)) return null;
-  const tier = name.letters === query.letters ? TIER.exact : TIER.start;
-  return { tier, looseness: 0, spans: [[0, query.letters.length]] };
+  return { tier: tierOfStart(query, name), looseness, spans: [[0, query.letters.length]] };
 }
 
 /** Spells the query from the name's words, each whole or cut short where a typed word ends. */
 function spellFromWords(query, name, from = 0, used = []) {
   if (from === query.letters.length) return [];
-  const endsTypedWord = (at) => at === query.letters.length || query.starts.includes(at);
 
   for (const [index, word] of name.words.entries()) {
     if (used.includes(index)) continue;
     for (let length = sharedLength(word, query.letters.slice(from)); length > 0; length -= 1) {
-      if (length < word.length && !endsTypedWord(from + length)) continue;
+      if (length < word.length && !isWordBreak(query, from + length)) continue;
       const rest = spellFromWords(query, name, from + length, [...used, index]);
       if (rest) return [[name.starts[index], length], ...rest];
     }
@@ -38,45 +36,34 @@ function spellFromWords(query, name, from = 0, used = []) {
 function matchWordStarts(query, name) {
   const spans = spellFromWords(query, name);
   if (!spans) return null;
-  const tier = name.letters.length === query.letters.length ? TIER.exact : TIER.start;
   const isInOrder = spans.every(([start], index) => index === 0 || start > spans[index - 1][0]);
-  return { tier, looseness: isInOrder ? 1 : 2, spans };
+  return { tier: tierOfStart(query, name), looseness: isInOrder ? 1 : 2, spans };
 }
 
-function matchInside({ letters }, name) {
-  const start = name.letters.indexOf(letters);
-  if (start < 0 || letters.length < MIN_LETTERS.inside) return null;
-  return { tier: TIER.inside, looseness: 0, spans: [[start, letters.length]] };
+function matchInside(query, name) {
+  const { length } = query.letters;
+  const start = name.letters.indexOf(query.letters);
+  if (start < 0 || length < MIN_INSIDE_LETTERS) return null;
+  const looseness = breaksAgree(query, name, start) ? 0 : 1;
+  return { tier: TIER.inside, looseness, spans: [[start, length]] };
 }
 
-/** The lengths of the beginnings of `letters` that one slip of the finger turns into `typed`. */
-function lengthsOneSlipAway(typed, letters) {
-  const at = sharedLength(typed, letters);
-  const resumes = (inTyped, inLetters) =>
-    letters.startsWith(typed.slice(at + inTyped), at + inLetters);
-  const isSwapped = typed[at] === letters[at + 1] && typed[at + 1] === letters[at] && resumes(2, 2);
-  const [isDropped, isWrong, isAdded] = [resumes(0, 1), resumes(1, 1), resumes(1, 0)];
-  return [
-    isDropped && typed.length + 1,
-    (isSwapped || isWrong) && typed.length,
-    isAdded && typed.length - 1,
-  ].filter((length) => length >= MIN_LETTERS.near && length <= letters.length);
+function matchNear(query, name) {
+  const slip = likeliestSlip(query, name);
+  if (!slip) return null;
+  return { tier: TIER.near, looseness: slip.looseness, spans: [[slip.start, slip.length]] };
 }
 
-/** A slip in the whole name is closest, then one in whole words, then one in an unfinished word. */
-function matchNear({ letters }, name) {
-  if (letters.length < MIN_LETTERS.near) return null;
-  const spans = name.starts.flatMap((start) =>
-    lengthsOneSlipAway(letters, rotated(name, start)).map((length) => [start, length]),
-  );
-  const fits = [
-    ([start, length]) => start === 0 && length === name.letters.length,
-    ([start, length]) => name.starts.includes((start + length) % name.letters.length),
-    ([, length]) => Math.min(length, letters.length) >= MIN_LETTERS.nearUnfinished,
-  ];
-  const looseness = fits.findIndex((fit) => spans.some(fit));
-  if (looseness < 0) return null;
-  return { tier: TIER.near, looseness, spans: [spans.find(fits[looseness])] };
+/** Native letters don't line up with ASCII ones, so this match covers whole words. */
+function matchNativeNear(query, name) {
+  const { native } = name;
+  const slip = query.native && native && likeliestSlip(query.native, native);
+  if (!slip) return null;
+  const total = native.letters.length;
+  const spans = name.words
+    .map((word, index) => [name.starts[index], word.length])
+    .filter((_, index) => (native.starts[index] - slip.start + total) % total < slip.length);
+  return { tier: TIER.near, looseness: slip.looseness, spans };
 }
 
 /**
@@ -86,28 +73,11 @@ function matchNear({ letters }, name) {
 export function matchName(query, name) {
   if (!query.letters) return null;
   return (
-    matchNameStart(query, name) ??
+    (breaksAgree(query, name, 0) ? matchNameStart(query, name, 0) : null) ??
     matchWordStarts(query, name) ??
+    matchNameStart(query, name, 3) ??
     matchInside(query, name) ??
+    matchNativeNear(query, name) ??
     matchNear(query, name)
   );
-}
-
-/** Cuts a name, as it is written, into runs of `{ text, isMatched }`. */
-export function markMatch(displayName, spans) {
-  const lettersBefore = (end) => foldName(displayName.slice(0, end)).letters.length;
-  const total = lettersBefore(displayName.length);
-  const isCovered = (at) =>
-    at >= 0 && at < total && spans.some(([start, length]) => (at - start + total) % total < length);
-
-  const runs = [];
-  for (const { 0: text, index } of displayName.matchAll(CHARACTER)) {
-    const [from, to] = [lettersBefore(index), lettersBefore(index + text.length)];
-    // Punctuation has no letters of its own, and is marked only between two that are.
-    const ends = [isCovered(from), isCovered(to - 1)];
-    const isMatched = from === to ? ends.every(Boolean) : ends.some(Boolean);
-    if (runs.at(-1)?.isMatched === isMatched) runs.at(-1).text += text;
-    else runs.push({ text, isMatched });
-  }
-  return runs;
 }

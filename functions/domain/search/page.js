@@ -1,7 +1,7 @@
 import { positionOf } from './entries.js';
 import { foldQuery } from './fold.js';
 import { homeKeyOfQuery, keysOfQuery } from './keys.js';
-import { byRank, plainRankOf, rankOf } from './rank.js';
+import { alphabeticalRankOf, byRank, rankOf } from './rank.js';
 
 export const PAGE_SIZE = 15;
 
@@ -13,6 +13,22 @@ const ranked = (entries, rank) =>
   entries.map((entry) => ({ ...entry, rank: rank(entry) })).filter((entry) => entry.rank);
 
 const onceEach = (entries) => [...new Map(entries.map((one) => [one.playerId, one])).values()];
+
+/** The best entries after `lastRank`, and the last of the alphabet that needn't be read again. */
+function takePage(keyed, alphabetical, lastRank) {
+  // Whatever ranks after a full stretch must wait, since unread names may come before it.
+  const horizon = alphabetical.length > PAGE_SIZE ? alphabetical.at(-1).rank : AFTER_ALL;
+  const due = onceEach([...alphabetical, ...keyed])
+    .filter(({ rank }) => rank > lastRank && rank <= horizon)
+    .sort(byRank);
+  const [entries, left] = [due.slice(0, PAGE_SIZE), due.slice(PAGE_SIZE)];
+  const firstLeft = alphabetical.findIndex((entry) => left.includes(entry));
+  return {
+    entries,
+    endRank: left.length > 0 ? entries.at(-1).rank : horizon,
+    passed: firstLeft < 0 ? alphabetical.at(-1) : alphabetical[firstLeft - 1],
+  };
+}
 
 /**
  * One page of `{ entries, nextCursor }`, best first. It merges the entries that the query's keys
@@ -37,20 +53,14 @@ export async function findPage(index, typed, cursor) {
     index.between(after, query.letters + AFTER_ALL, PAGE_SIZE + 1),
   ]);
 
-  const alphabetical = ranked(stretch, (entry) => plainRankOf(query, entry));
-  const keyed = ranked(onceEach([...neighbours, ...listed]), (entry) => rankOf(query, entry, home));
-  // Whatever ranks after a full stretch must wait, since unread names may come before it.
-  const horizon = stretch.length > PAGE_SIZE ? alphabetical.at(-1).rank : AFTER_ALL;
-  const due = onceEach([...alphabetical, ...keyed])
-    .filter(({ rank }) => rank > lastRank && rank <= horizon)
-    .sort(byRank);
-
-  const entries = due.slice(0, PAGE_SIZE);
-  const endRank = due.length > PAGE_SIZE ? entries.at(-1).rank : horizon;
-  const passed = alphabetical.filter(({ rank }) => rank <= endRank).map(positionOf);
+  const byMatch = (entry) => rankOf(query, entry, home);
+  const keyed = ranked(onceEach([...neighbours, ...listed]), byMatch);
+  const alphabetical = ranked(stretch, (entry) => alphabeticalRankOf(query, entry));
+  const { entries, endRank, passed } = takePage(keyed, alphabetical, lastRank);
   return {
-    // A neighbour whom only the alphabet found still moves up within the page.
-    entries: ranked(entries, (entry) => rankOf(query, entry, home)).sort(byRank),
-    nextCursor: endRank === AFTER_ALL ? null : `${endRank}|${passed.at(-1) ?? reached}`,
+    // Whoever only the alphabet found still takes their proper place within the page.
+    entries: ranked(entries, byMatch).sort(byRank),
+    nextCursor:
+      endRank === AFTER_ALL ? null : `${endRank}|${passed ? positionOf(passed) : reached}`,
   };
 }

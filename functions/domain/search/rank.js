@@ -1,37 +1,62 @@
-import { nameIdentity } from '../names.js';
-import { positionOf } from './entries.js';
-import { foldName } from './fold.js';
+import { asWritten, foldName, isWordBreak } from './fold.js';
 import { TIER, matchName } from './match.js';
 
 // A rank is a string, and the lower one comes first. That lets a cursor hold one.
-const firstIf = (condition) => (condition ? 0 : 1);
 export const byRank = (a, b) => Number(a.rank > b.rank) - Number(a.rank < b.rank);
+const firstIf = (condition) => (condition ? 0 : 1);
+const twoDigits = (count) => String(Math.min(count, 99)).padStart(2, '0');
 
-function rankWith(query, entry, { isNeighbour, isAsWritten }) {
-  const name = foldName(entry.displayName);
+const toRank = (facts) =>
+  [
+    facts.tier,
+    firstIf(facts.isSameScript),
+    firstIf(facts.isNeighbour),
+    facts.looseness,
+    firstIf(facts.isWholeWords),
+    twoDigits(facts.length),
+    `${facts.letters} `,
+    twoDigits(facts.unlikeness),
+    facts.playerId,
+  ].join('');
+
+/** 伟 and 维 both fold to "wei", and whoever types one doesn't mean the other. */
+const isSameScript = (query, name) =>
+  !query.native || [...query.native.letters].every((one) => name.native?.letters.includes(one));
+
+const countLacking = (text, other) => [...text].filter((one) => !other.includes(one)).length;
+
+/** An entry's rank for a searcher from `searcherHome`, or null if it doesn't match. */
+export function rankOf(query, { playerId, displayName, home }, searcherHome) {
+  const name = foldName(displayName);
   const match = matchName(query, name);
   if (!match) return null;
 
-  const { tier, looseness } = match;
-  // Names that begin with the query are paged alphabetically. Of the rest, shorter is closer.
-  const beginsName = tier <= TIER.start && looseness === 0;
-  const length = String(beginsName ? 0 : name.letters.length).padStart(3, '0');
-  const order = [tier, firstIf(isNeighbour), firstIf(isAsWritten), looseness, length];
-  return order.join('') + positionOf(entry);
+  const written = asWritten(displayName);
+  return toRank({
+    ...match,
+    isSameScript: match.tier === TIER.near || isSameScript(query, name),
+    isNeighbour: home === searcherHome,
+    isWholeWords: match.spans.every(([start, length]) => isWordBreak(name, start + length)),
+    length: name.letters.length,
+    letters: name.letters,
+    unlikeness: countLacking(written, query.written) + countLacking(query.written, written),
+    playerId,
+  });
 }
 
-/** An entry's rank for a searcher from `home`, or null if it doesn't match. */
-export const rankOf = (query, entry, home) =>
-  rankWith(query, entry, {
-    isNeighbour: entry.home === home,
-    // 伟 and 维 both fold to "wei", and whoever types one doesn't mean the other.
-    isAsWritten: query.isRomanised
-      ? nameIdentity(entry.displayName).includes(query.identity)
-      : nameIdentity(entry.displayName) === query.identity,
+/** The rank of a name that begins with the query, going by nothing but the alphabet. */
+export function alphabeticalRankOf(query, { playerId, displayName }) {
+  const { letters } = foldName(displayName);
+  return toRank({
+    tier: letters === query.letters ? TIER.exact : TIER.start,
+    isSameScript: !query.native,
+    looseness: 0,
+    length: Infinity,
+    letters,
+    unlikeness: Infinity,
+    playerId,
   });
-
-/** The rank of an entry with nothing in its favour. It rises along the alphabet. */
-export const plainRankOf = (query, entry) => rankWith(query, entry, {});
+}
 
 /**
  * The device's order: tier by tier, the people you know and then the server's finds, each in the
@@ -42,8 +67,6 @@ export const mergeMatches = (query, people) =>
     .flatMap((person) => {
       const match = matchName(query, person.name);
       if (!match) return [];
-      const isKnown = Boolean(person.relation);
-      const rank = [match.tier, firstIf(isKnown), isKnown ? match.looseness : 0].join('');
-      return { ...person, match, rank };
+      return { ...person, match, rank: `${match.tier}${firstIf(person.relation)}` };
     })
     .sort(byRank);
