@@ -1,5 +1,5 @@
 import { dataOf, transact } from '../lib/firestore.js';
-import { reindexPlayer } from '../search/nameIndex.js';
+import { reindex } from '../search/nameIndex.js';
 import { nameRef, playerRef } from './refs.js';
 
 /** Removes a profile together with its name's reservation and its place in the search index. */
@@ -9,5 +9,5 @@ export const erasePlayer = (playerId) =>
     if (!player) return;
     transaction.delete(playerRef(playerId));
     transaction.delete(nameRef(player.displayName));
-    await reindexPlayer(transaction, player, null);
+    await reindex(transaction, { before: [player] });
   });

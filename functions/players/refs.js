@@ -3,6 +3,7 @@ import { nameIdentity } from '../domain/names.js';
 import { doc } from '../lib/firestore.js';
 
 export const accountRef = (authId) => doc('accounts', authId);
+export const deletionRef = (authId) => doc('deletions', authId);
 export const playerRef = (playerId) => doc('players', playerId);
 export const modeRatingRef = (playerId, mode) => doc('modeRatings', `${playerId}_${mode}`);
 export const followRef = (followerId, followeeId) => doc('follows', `${followerId}_${followeeId}`);

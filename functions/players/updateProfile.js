@@ -4,7 +4,7 @@ import { MODES } from '../domain/modes.js';
 import { playerCall } from '../lib/callable.js';
 import { transact } from '../lib/firestore.js';
 import { denied, invalid } from '../lib/refusals.js';
-import { reindexPlayer } from '../search/nameIndex.js';
+import { reindex } from '../search/nameIndex.js';
 import { announceListing } from '../search/spreadListing.js';
 import { requireFreeName } from './names.js';
 import { place, position, readHome, readName } from './profileFields.js';
@@ -54,7 +54,7 @@ export const updateProfile = playerCall(
       for (const rating of ratings.filter(({ exists }) => exists)) {
         transaction.update(rating.ref, boardFields(after));
       }
-      await reindexPlayer(transaction, before, after);
+      await reindex(transaction, { before: [before], after: [after] });
       announceListing(transaction, before, after);
       return { playerId };
     }),

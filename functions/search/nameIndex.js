@@ -26,35 +26,47 @@ export const entriesOfKey = (snapshot) =>
     return { playerId, displayName, home };
   });
 
-const putInKey = (writer, ref, playerId, value) =>
-  writer.set(ref, { players: { [playerId]: value } }, { merge: true });
+/** For each key's id, what it should hold of each player: their packed entry, or undefined. */
+function wantedByKey(leaving, joining) {
+  const wanted = new Map();
+  const want = (entry, packed) => {
+    for (const id of keyIdsOf(entry))
+      wanted.set(id, { ...wanted.get(id), [entry.playerId]: packed });
+  };
+  for (const entry of leaving) want(entry, undefined);
+  for (const entry of joining) want(entry, pack(entry));
+  return wanted;
+}
 
-export const removeFromKey = (writer, ref, playerId) =>
-  putInKey(writer, ref, playerId, FieldValue.delete());
+/** Writes what is `wanted` of a key's snapshot, as far as it differs and there is room. */
+export function editKey(transaction, key, wanted) {
+  const listed = key.get('players') ?? {};
+  const changes = Object.entries(wanted).filter(([id, packed]) => listed[id] !== packed);
+  const room = Math.max(0, KEY_CAPACITY - Object.keys(listed).length);
+  const players = [
+    ...changes.filter(([id]) => id in listed),
+    ...changes.filter(([id]) => !(id in listed)).slice(0, room),
+  ].map(([id, packed]) => [id, packed ?? FieldValue.delete()]);
+  if (players.length === 0) return;
+  transaction.set(key.ref, { players: Object.fromEntries(players) }, { merge: true });
+}
 
 /**
- * Moves a player's place in the index from the profile `before` to the one `after`. Either can be
- * null. Keys are read outside the transaction and written blind, so namesakes never wait for each
- * other, at the price of a key sometimes passing its capacity by a few.
+ * Replaces the profiles `before` in the index with those `after`. Keys are read outside the
+ * transaction and written blind, so namesakes never make each other retry, at the price of a key
+ * sometimes passing its capacity by a few.
  */
-export async function reindexPlayer(transaction, before, after) {
-  const [old, entry] = [before, after].map((player) => player && entryOf(player));
-  if (isDeepStrictEqual(old, entry)) return;
+export async function reindex(transaction, { before = [], after = [] }) {
+  const [leaving, joining] = [before.map(entryOf), after.map(entryOf)];
+  if (isDeepStrictEqual(leaving, joining)) return;
 
-  const { playerId } = entry ?? old;
-  const [oldIds, newIds] = [old, entry].map((one) => (one ? keyIdsOf(one) : []));
-  for (const key of await readKeys([...new Set([...oldIds, ...newIds])])) {
-    const players = key.get('players') ?? {};
-    const isListed = playerId in players;
-    if (!newIds.includes(key.id)) {
-      if (isListed) removeFromKey(transaction, key.ref, playerId);
-    } else if (isListed || Object.keys(players).length < KEY_CAPACITY) {
-      if (players[playerId] !== pack(entry)) putInKey(transaction, key.ref, playerId, pack(entry));
-    }
+  const wanted = wantedByKey(leaving, joining);
+  for (const key of await readKeys([...wanted.keys()]))
+    editKey(transaction, key, wanted.get(key.id));
+  for (const { playerId } of leaving) transaction.delete(nameRows().doc(playerId));
+  for (const entry of joining) {
+    transaction.set(nameRows().doc(entry.playerId), { ...entry, position: positionOf(entry) });
   }
-
-  if (entry) transaction.set(nameRows().doc(playerId), { ...entry, position: positionOf(entry) });
-  else transaction.delete(nameRows().doc(playerId));
 }
 
 /** The stored index as `findPage` reads it, for one searcher. */
