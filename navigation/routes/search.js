@@ -1,1 +1,3 @@
-export const screens = {};
+import { NewMessageScreen } from '../../src/features/chat/NewMessageScreen.js';
+
+export const screens = { NewMessage: { screen: NewMessageScreen, path: 'new-message' } };

@@ -7,6 +7,7 @@ import { ResultRow } from './ResultRow.js';
 import { SearchBox } from './SearchBox.js';
 import { ActiveRowAnnouncement, NoRows, SearchStatus } from './SearchState.js';
 import { useActiveRow } from './useActiveRow.js';
+import { useMoreOnScroll } from './useMoreOnScroll.js';
 import { usePlayerSearch } from './usePlayerSearch.js';
 
 // In screens. A known player's row reads their profile, so few are drawn out of sight.
@@ -14,9 +15,15 @@ const DRAWN_WINDOW = 3;
 
 /**
  * Finds any player. `suggestions` of `{ playerId, note }` come before the people you know. Given
- * `checkedIds`, the rows are checkboxes. `children` go under the text box.
+ * `checkedIds`, the rows are checkboxes. `beforeTyping` shows under the empty text box.
  */
-export function PlayerPicker({ suggestions = [], excludedIds = [], checkedIds, onPick, children }) {
+export function PlayerPicker({
+  suggestions = [],
+  excludedIds = [],
+  checkedIds,
+  onPick,
+  beforeTyping,
+}) {
   const { t } = useTranslation('search');
   const [typed, setTyped] = useState('');
   const boxRef = useRef(null);
@@ -24,6 +31,7 @@ export function PlayerPicker({ suggestions = [], excludedIds = [], checkedIds, o
   const search = usePlayerSearch(typed, { suggestions, excludedIds });
   const { rows, found, atHand } = search;
   const { active, onKeyPress, reset } = useActiveRow(rows, listRef);
+  const onEndReached = useMoreOnScroll(search);
   const hasMore = search.status === 'done' && found.hasNextPage;
 
   function type(text) {
@@ -55,7 +63,7 @@ export function PlayerPicker({ suggestions = [], excludedIds = [], checkedIds, o
         blurOnSubmit={!active}
         onSubmitEditing={() => active && pick(active)}
       />
-      {children}
+      {!search.query && beforeTyping}
       <SearchStatus search={search} />
       <ActiveRowAnnouncement person={active} />
       <FlatList
@@ -76,7 +84,7 @@ export function PlayerPicker({ suggestions = [], excludedIds = [], checkedIds, o
         )}
         ListEmptyComponent={<NoRows search={search} />}
         ListFooterComponent={hasMore ? <Unanswered query={found} /> : null}
-        onEndReached={() => hasMore && !found.isFetching && found.fetchNextPage()}
+        onEndReached={onEndReached}
         onEndReachedThreshold={0.2}
         onScrollToIndexFailed={() => listRef.current.scrollToEnd({ animated: false })}
         windowSize={DRAWN_WINDOW}
