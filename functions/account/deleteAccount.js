@@ -3,8 +3,7 @@ import { MINUTE } from '../domain/time.js';
 import { signedInCall } from '../lib/callable.js';
 import { transact } from '../lib/firestore.js';
 import { denied } from '../lib/refusals.js';
-import { accountRef } from '../players/refs.js';
-import { deletionRef } from './refs.js';
+import { accountRef, deletionRef } from '../players/refs.js';
 import { requireSettled } from '../tournaments/erase.js';
 import { eraseIdentity } from './finishDeletion.js';
 

@@ -6,7 +6,7 @@ import { auth } from '../lib/admin.js';
 import { whenCreated } from '../lib/triggers.js';
 import { eraseNotifications } from '../notifications/erase.js';
 import { erasePlayer } from '../players/erase.js';
-import { deletionRef } from './refs.js';
+import { deletionRef } from '../players/refs.js';
 import { erasePurchases } from '../pro/erase.js';
 import { eraseSchedule } from '../schedule/erase.js';
 import { eraseTournaments } from '../tournaments/erase.js';
