@@ -1,4 +1,5 @@
 const GROUND = '#0E1528';
+const MARK = './assets/mark.png';
 const APP_ID = process.env.APP_ID ?? 'com.example.basketballranking';
 const mapsKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
 
@@ -10,9 +11,10 @@ export default {
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
   backgroundColor: GROUND,
+  icon: './assets/icon.png',
   ios: { bundleIdentifier: APP_ID },
-  android: { package: APP_ID },
-  web: { output: 'single', themeColor: GROUND },
+  android: { package: APP_ID, adaptiveIcon: { foregroundImage: MARK, backgroundColor: GROUND } },
+  web: { output: 'single', themeColor: GROUND, favicon: './assets/favicon.png' },
   extra: { hasAndroidMapsKey: Boolean(mapsKey) },
   plugins: [
     '@react-native-community/datetimepicker',
@@ -21,7 +23,7 @@ export default {
     'expo-localization',
     'expo-status-bar',
     'expo-video',
-    ['expo-splash-screen', { backgroundColor: GROUND }],
+    ['expo-splash-screen', { image: MARK, imageWidth: 280, backgroundColor: GROUND }],
     ['react-native-maps', { androidGoogleMapsApiKey: mapsKey }],
     [
       'expo-location',
