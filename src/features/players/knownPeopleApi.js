@@ -6,21 +6,20 @@ import { liveList } from '../../lib/firestore.js';
 import { useMyId } from '../../lib/session.js';
 import { useKnownStore } from './knownPeople.js';
 
-/** The `lists` of people you know, from the device, and the `query` that keeps them current. */
-export function useKnownLists() {
-  const query = useQuery({
+/** The server's lists of the people you know. However many those are, it is four documents. */
+export const useKnownLists = () =>
+  useQuery({
     queryKey: ['knownPeople'],
     ...liveList(['knownPeople'], where('ownerId', '==', useMyId()), limit(KNOWN_LISTS.length)),
-    // An earlier answer would overwrite what the device has remembered since.
-    gcTime: 0,
   });
-  const { data } = query;
 
+/** Keeps the device's copy current, so that it is ready when the signal goes. */
+export function KnownPeopleSync() {
+  const { data } = useKnownLists();
   useEffect(() => {
     if (!data) return;
     const lists = Object.fromEntries(data.map(({ kind, people }) => [kind, people]));
     useKnownStore.setState({ lists });
   }, [data]);
-
-  return { lists: useKnownStore(({ lists }) => lists), query };
+  return null;
 }

@@ -19,6 +19,17 @@ function useAfterPause(value) {
 const withFoldedNames = (matcher, people) =>
   people.map((person) => ({ ...person, name: matcher?.foldName(person.displayName) }));
 
+function matching(matcher, query, people) {
+  if (!query) return people;
+  return matcher?.mergeMatches(matcher.foldQuery(query), people) ?? [];
+}
+
+/** You can know thousands, so they are folded once, and matched once for each keystroke. */
+function useKnownMatches(matcher, query, known) {
+  const folded = useMemo(() => withFoldedNames(matcher, known), [matcher, known]);
+  return useMemo(() => matching(matcher, query, folded), [matcher, query, folded]);
+}
+
 /** One row for each player, placed where they first appear, with the latest of what is said of them. */
 function combine(people, excludedIds) {
   const byId = new Map();
@@ -50,15 +61,17 @@ export function usePlayerSearch(typed, { suggestions, excludedIds }) {
 
   const matcher = useMatcher();
   const atHand = usePeopleAtHand(suggestions);
-  const known = useMemo(() => withFoldedNames(matcher, atHand.known), [matcher, atHand.known]);
+  const known = useKnownMatches(matcher, query, atHand.known);
   const finds = withFoldedNames(matcher, found.data?.pages.flatMap(({ players }) => players) ?? []);
   const suggested = withFoldedNames(matcher, atHand.suggested);
-  const people = combine([...suggested, ...known, ...finds], excludedIds);
+  const matches = matching(
+    matcher,
+    query,
+    combine([...suggested, ...known, ...finds], excludedIds),
+  );
 
-  const matches = matcher?.mergeMatches(matcher.foldQuery(query), people) ?? [];
   // The last results stay until there is something to put in their place.
   const showsFinds = matches.length === 0 && (status === 'searching' || !matcher);
-  const results = showsFinds ? combine(finds, excludedIds) : matches;
-
-  return { rows: query ? results : people, query, status, isTyping, found, atHand };
+  const rows = showsFinds ? combine(finds, excludedIds) : matches;
+  return { rows, query, status, isTyping, found, atHand };
 }
