@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 import { NotificationBanner } from '../src/features/notifications/NotificationBanner.js';
+import { KnownPeopleSync } from '../src/features/players/knownPeopleApi.js';
 import { useIsMotionWanted } from '../src/hooks/useIsMotionWanted.js';
 import { navigationTheme } from '../src/theme/libraryThemes.js';
 import { linking, startingState } from './linking.js';
@@ -35,6 +36,7 @@ export function AppNavigator() {
         ))}
       </Stack.Navigator>
       <NotificationBanner />
+      <KnownPeopleSync />
     </NavigationContainer>
   );
 }
