@@ -3,6 +3,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { HOUR } from '../../functions/domain/time.js';
 import { respondToGame } from '../../functions/games/index.js';
 import { gameRef } from '../../functions/games/refs.js';
+import { auth } from '../../functions/lib/admin.js';
 import { collection, dataOf } from '../../functions/lib/firestore.js';
 import { createProfile } from '../../functions/players/index.js';
 import { auditPlayer } from '../../functions/stats/audit.js';
@@ -18,7 +19,7 @@ export const callAs = ({ authId }, callable, data) =>
 export async function enrol(count) {
   const players = [];
   while (players.length < count) {
-    const player = { authId: randomUUID(), displayName: uniqueName() };
+    const player = { authId: (await auth().createUser({})).uid, displayName: uniqueName() };
     players.push({ ...player, ...(await callAs(player, createProfile, { ...player, ...AUSTIN })) });
   }
   return players;
