@@ -50,7 +50,7 @@ export function Composer({ conversationId, autoFocus }) {
         error={isTooLong && t('tooLong', { limit: MAX_LENGTH.message })}
         onChangeText={(typed) => saveDraft(conversationId, typed)}
         onKeyPress={Platform.OS === 'web' ? sendOnEnter : undefined}
-        style={styles.input}
+        contentStyle={styles.input}
       />
       <Touchable label={t('send')} disabled={!canSend} onPress={send} style={styles.send}>
         <AccentFill borderRadius={radius.round} />
@@ -73,6 +73,11 @@ export function DirectComposer({ partnerId, ...props }) {
 
 const styles = StyleSheet.create({
   bar: { alignItems: 'flex-end' },
-  input: { maxHeight: 2 * size.row },
+  // A phone's field grows with its text unasked.
+  input: {
+    minHeight: size.button,
+    maxHeight: 2 * size.row,
+    ...Platform.select({ web: { fieldSizing: 'content' } }),
+  },
   send: { width: size.button, height: size.button, alignItems: 'center' },
 });

@@ -67,4 +67,4 @@ export function InboxRow({ entry, blockedIds, now, onPress }) {
   );
 }
 
-const styles = StyleSheet.create({ words: { flex: 1 } });
+const styles = StyleSheet.create({ words: { flex: 1, minWidth: 0 } });

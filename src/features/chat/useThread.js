@@ -12,8 +12,10 @@ import { threadRows } from './rows.js';
 
 const isInForeground = () => focusManager.isFocused();
 
-function useMarkRead(entry, seenUpTo, lastReceivedAt) {
-  const isWatched = [
+function useMarkRead({ data: entry, isFetchedAfterMount }, seenUpTo, lastReceivedAt) {
+  const canMark = [
+    // The device's copy may be older than a deletion made on another.
+    isFetchedAfterMount,
     useIsFocused(),
     useIsOnline(),
     useSyncExternalStore(focusManager.subscribe, isInForeground),
@@ -26,8 +28,8 @@ function useMarkRead(entry, seenUpTo, lastReceivedAt) {
   });
 
   useEffect(() => {
-    if (isWatched && isBehind) mark();
-  }, [mark, isWatched, isBehind, isUnread, seenUpTo]);
+    if (canMark && isBehind) mark();
+  }, [mark, canMark, isBehind, isUnread, seenUpTo]);
 }
 
 /** No message shows until it is known not to be deleted or blocked. `query` is what is awaited. */
@@ -52,7 +54,7 @@ export function useThread(conversationId, entryQuery) {
   const unsent = useUnsentMessages().filter((message) => message.conversationId === conversationId);
   const rows = threadRows(stored, unsent);
   const seenUpTo = Math.max(entry?.lastMessageAt ?? 0, rows[unsent.length]?.createdAt ?? 0);
-  useMarkRead(entry, seenUpTo, rows.find(({ senderId }) => senderId !== myId)?.createdAt);
+  useMarkRead(entryQuery, seenUpTo, rows.find(({ senderId }) => senderId !== myId)?.createdAt);
 
   function dropUnsent() {
     unsent.forEach(discardMessage);

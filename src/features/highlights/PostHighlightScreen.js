@@ -54,15 +54,19 @@ export function PostHighlightScreen({ navigation }) {
         </>
       }
     >
-      {file && <Media key={file.uri} uri={file.uri} type={file.type} />}
-      <TextField
-        multiline
-        label={t('caption')}
-        editable={!isPosting}
-        error={isTooLong && t('tooLong', { limit: MAX_LENGTH.caption })}
-        value={caption}
-        onChangeText={setDraftCaption}
-      />
+      {file && (
+        <>
+          <Media key={file.uri} uri={file.uri} type={file.type} />
+          <TextField
+            multiline
+            label={t('caption')}
+            editable={!isPosting}
+            error={isTooLong && t('tooLong', { limit: MAX_LENGTH.caption })}
+            value={caption}
+            onChangeText={setDraftCaption}
+          />
+        </>
+      )}
       <Card>
         <Text variant="caption" tone="muted">
           {t('limits', MEDIA_LIMIT)}
