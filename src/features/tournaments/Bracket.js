@@ -9,18 +9,17 @@ import { QueryList } from '../../components/QueryList.js';
 import { Section } from '../../components/Section.js';
 import { Segments } from '../../components/Segments.js';
 import { Stack } from '../../components/Stack.js';
-import { useMyId } from '../../lib/session.js';
-import { useEntryOf, useRound } from './api.js';
+import { useRound } from './api.js';
 import { MatchCard } from './MatchCard.js';
 import { TeamRow } from './TeamRow.js';
 
 /** One round at a time, so that 32 teams stay readable. It follows the play until a round is chosen. */
-export function Bracket({ tournament, summary }) {
+export function Bracket({ tournament, myEntry, summary }) {
   const { t } = useTranslation('tournaments');
   const { id, teams, currentRound, championEntryId } = tournament;
   const [chosenRound, setChosenRound] = useState(null);
   const round = chosenRound ?? currentRound;
-  const myEntryId = useEntryOf(id, useMyId()).data?.id;
+  const myEntryId = myEntry?.id;
 
   const options = roundsOf(teams.length).map((value) => {
     const field = teamsInRound(value, teams.length);

@@ -4,20 +4,17 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { ErrorNotice } from '../../components/Notice.js';
-import { useMyId } from '../../lib/session.js';
 import { OnlineButton } from '../wallet/OnlineButton.js';
-import { enterTournament, useEntryOf } from './api.js';
+import { enterTournament } from './api.js';
 
 /** Joins at once where there is no team to pick and no fee to pay. */
 export function JoinButton({ tournament }) {
   const { t } = useTranslation('tournaments');
   const navigation = useNavigation();
   const tournamentId = tournament.id;
-  const { data: myEntry } = useEntryOf(tournamentId, useMyId());
   const join = useMutation({
     mutationFn: () => enterTournament({ tournamentId, teammateIds: [] }),
   });
-  if (myEntry) return null;
 
   const needsForm = isCash(tournament) || teamSize(tournament.mode) > 1;
   return (

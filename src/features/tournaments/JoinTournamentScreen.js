@@ -42,6 +42,7 @@ function JoinForm({ tournament }) {
     mutationFn: () => enterTournament({ tournamentId, teammateIds, methodId }),
   });
   const problem = useCharge(hasFee ? join.data?.entryId : undefined).data?.problem;
+  const isJoining = join.isPending || (join.isSuccess && !problem);
 
   // The tournament lists a player only once their entry counts, which for cash is once it is paid.
   const isIn = tournament.playerIds.includes(myId);
@@ -59,7 +60,7 @@ function JoinForm({ tournament }) {
       <OnlineButton
         label={hasFee ? t('pay', { fee: formatMoney(tournament.entryFeeCents) }) : t('enterTeam')}
         disabled={isShortHanded(tournament, { playerIds }) || (hasFee && !methodId)}
-        busy={join.isPending || (join.isSuccess && !problem)}
+        busy={isJoining}
         onPress={() => join.mutate()}
       />
     </>
@@ -67,9 +68,14 @@ function JoinForm({ tournament }) {
 
   return (
     <Screen title={t('join')} subtitle={tournament.name} footer={footer}>
-      <LeaveGuard hasUnsavedWork={teammateIds.length > 0 && !join.isSuccess && !isIn} />
+      <LeaveGuard hasUnsavedWork={teammateIds.length > 0 && !isJoining && !isIn} />
       <Section title={t('yourTeam')}>
-        <Lineup tournament={tournament} playerIds={playerIds} onSubstitute={substitute} />
+        <Lineup
+          tournament={tournament}
+          playerIds={playerIds}
+          onSubstitute={substitute}
+          disabled={isJoining}
+        />
       </Section>
       {hasFee && (
         <Section title={t('wallet:methods.paying')}>

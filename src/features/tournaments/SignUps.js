@@ -3,15 +3,12 @@ import { QueryList } from '../../components/QueryList.js';
 import { Section } from '../../components/Section.js';
 import { Stack } from '../../components/Stack.js';
 import { Empty } from '../../components/States.js';
-import { useMyId } from '../../lib/session.js';
-import { useEntryOf } from './api.js';
 import { MyEntry } from './MyEntry.js';
 import { TeamRow } from './TeamRow.js';
 
 /** An Open tournament: your own entry, and then the teams that are in. */
-export function SignUps({ tournament, summary }) {
+export function SignUps({ tournament, myEntry, summary }) {
   const { t } = useTranslation('tournaments');
-  const { data: myEntry } = useEntryOf(tournament.id, useMyId());
   return (
     <QueryList
       query={{ data: tournament.teams }}

@@ -4,8 +4,9 @@ import { Notice } from '../../components/Notice.js';
 import { Screen } from '../../components/Screen.js';
 import { Empty, QueryView } from '../../components/States.js';
 import { Text } from '../../components/Text.js';
+import { useMyId } from '../../lib/session.js';
 import { usePlayerName } from '../players/labels.js';
-import { useTournament } from './api.js';
+import { useEntryOf, useTournament } from './api.js';
 import { Bracket } from './Bracket.js';
 import { JoinButton } from './JoinButton.js';
 import { SignUps } from './SignUps.js';
@@ -15,7 +16,9 @@ const BODIES = { Open: SignUps, Live: Bracket, Completed: Bracket, Cancelled };
 
 export function TournamentScreen({ route }) {
   const { t } = useTranslation('tournaments');
-  const query = useTournament(route.params.tournamentId);
+  const { tournamentId } = route.params;
+  const query = useTournament(tournamentId);
+  const { data: myEntry } = useEntryOf(tournamentId, useMyId());
   const status = query.data?.status;
   const Body = BODIES[status];
 
@@ -23,11 +26,15 @@ export function TournamentScreen({ route }) {
     <Screen
       title={t('one')}
       scroll={status === 'Cancelled'}
-      footer={status === 'Open' && <JoinButton tournament={query.data} />}
+      footer={status === 'Open' && !myEntry && <JoinButton tournament={query.data} />}
     >
       <QueryView query={query} empty={<Empty title={t('refusals.no-tournament')} />}>
         {(tournament) => (
-          <Body tournament={tournament} summary={<Summary tournament={tournament} />} />
+          <Body
+            tournament={tournament}
+            myEntry={myEntry}
+            summary={<Summary tournament={tournament} />}
+          />
         )}
       </QueryView>
     </Screen>

@@ -15,7 +15,8 @@ import { describeProblem } from './problems.js';
 
 const TONES = { Available: 'accent', Processing: 'warning', Paid: 'success' };
 
-export function PayoutCard({ payout, account }) {
+/** `isNext` marks the one payout whose Claim is the screen's main button. */
+export function PayoutCard({ payout, account, isNext }) {
   const { t } = useTranslation('wallet');
   const { source, status, tournamentName, amountCents, createdAt } = payout;
   return (
@@ -29,12 +30,12 @@ export function PayoutCard({ payout, account }) {
         <Text variant="figure">{formatMoney(amountCents)}</Text>
         <Pill label={t(`payoutStatus.${status}`)} tone={TONES[status]} />
       </Inline>
-      {status === 'Available' && <Claim payout={payout} account={account} />}
+      {status === 'Available' && <Claim payout={payout} account={account} isNext={isNext} />}
     </Card>
   );
 }
 
-function Claim({ payout, account }) {
+function Claim({ payout, account, isNext }) {
   const { t } = useTranslation('wallet');
   const [isChoosing, setIsChoosing] = useState(false);
   const claim = useMutation({ mutationFn: () => claimPrize(payout.id) });
@@ -47,6 +48,7 @@ function Claim({ payout, account }) {
       )}
       <ErrorNotice error={claim.error} />
       <OnlineButton
+        kind={isNext ? 'primary' : 'secondary'}
         label={t(`claim.${payout.source}`)}
         busy={claim.isPending}
         onPress={account ? () => claim.mutate() : choose}

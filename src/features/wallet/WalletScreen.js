@@ -33,11 +33,14 @@ function Prizes() {
   const [count, setCount] = useState(PAGE_SIZE);
   const payouts = usePayouts(count);
   const { data: account } = usePayoutAccount();
+  const next = payouts.data?.find(({ status }) => status === 'Available');
 
   return (
     <QueryList
       query={payouts}
-      renderRow={(payout) => <PayoutCard payout={payout} account={account} />}
+      renderRow={(payout) => (
+        <PayoutCard payout={payout} account={account} isNext={payout === next} />
+      )}
       onEndReached={() => payouts.data?.length === count && setCount(count + PAGE_SIZE)}
       empty={
         <Empty icon="trophy-outline" title={t('noPrizes.title')} hint={t('noPrizes.hint')}>
