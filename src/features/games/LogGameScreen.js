@@ -49,7 +49,7 @@ export function LogGameScreen() {
         <ConfirmSheet
           title={t('log.clearTitle')}
           message={t('log.clearMessage')}
-          confirmLabel={t('log.clear')}
+          confirmLabel={t('log.clearConfirm')}
           onConfirm={clear}
           onClose={() => setIsClearing(false)}
         />

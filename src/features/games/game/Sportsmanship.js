@@ -1,3 +1,4 @@
+import { STARS } from '@basketball/functions/domain/games.js';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,7 +19,7 @@ import { usePlayers } from '../../players/api.js';
 import { seenBy } from '../sides.js';
 import { rateOpponents, useGivenRatings } from '../sportsmanshipApi.js';
 
-const STARS = [1, 2, 3, 4, 5];
+const SCALE = Array.from({ length: STARS.max }, (_, below) => below + 1);
 
 /** Offers the rating of each opponent, until it has been given. */
 export function Sportsmanship({ game }) {
@@ -87,7 +88,7 @@ function StarChoice({ name, stars, onChange }) {
         {name}
       </Text>
       <Inline>
-        {STARS.map((star) => (
+        {SCALE.map((star) => (
           <Touchable
             key={star}
             role="radio"
