@@ -10,7 +10,7 @@ export const FINISHED = ['Completed', 'Cancelled'];
 export const ENTRY_TYPES = ['free', 'cash'];
 export const BRACKET_SIZES = [4, 8, 16, 32];
 export const MAX_HOSTED = 20;
-export const START_WINDOW = { behind: HOUR, ahead: 730 * DAY };
+const START_WINDOW = { behind: HOUR, ahead: 730 * DAY };
 
 export const isCash = (tournament) => tournament.entryType === 'cash';
 

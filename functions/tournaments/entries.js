@@ -8,7 +8,7 @@ import { denied, invalid } from '../lib/refusals.js';
 import { id } from '../lib/schemas.js';
 import { requireMethod } from '../payments/methods.js';
 import { readVisiblePlayers } from '../players/visibility.js';
-import { commit, readTournament, requireLivePlayer } from './records.js';
+import { commit, hasAccount, readTournament, requireLivePlayer } from './records.js';
 
 const MAX_TEAMMATES = teamSize(MODES.at(-1)) - 1;
 const ACTIONS = { withdraw, backOut, replace: replacePlayer };
@@ -16,8 +16,12 @@ const ACTIONS = { withdraw, backOut, replace: replacePlayer };
 /** A deleted player and one who blocked the captain get the same reason, so no block is given away. */
 async function requireAvailable(transaction, captainId, playerIds) {
   const visible = await readVisiblePlayers(transaction, captainId, playerIds);
-  const playerId = playerIds.find((wanted) => !visible.some((player) => player.id === wanted));
-  if (playerId) throw denied('teammate-unavailable', { playerId });
+  for (const playerId of playerIds) {
+    const player = visible.find((one) => one.id === playerId);
+    if (!player || !(await hasAccount(transaction, player))) {
+      throw denied('teammate-unavailable', { playerId });
+    }
+  }
 }
 
 /** Enters the caller's team. A cash entry counts once the payment `charge_{entryId}` succeeds. */

@@ -4,7 +4,7 @@ import { collection, dataOf, doc, transact } from '../lib/firestore.js';
 import { atOneMoment } from '../lib/moment.js';
 import { denied, notFound } from '../lib/refusals.js';
 import { sendPush } from '../notifications/push.js';
-import { playerRef } from '../players/refs.js';
+import { accountRef, playerRef } from '../players/refs.js';
 
 const COLLECTIONS = {
   tournament: 'tournaments',
@@ -35,9 +35,14 @@ export const hostedBy = (hostId, statuses) =>
     .where('status', 'in', statuses)
     .orderBy('startsAt', 'desc');
 
-/** Read inside a transaction, this keeps an account from being deleted halfway through it. */
+/** Deletion starts with the account, so a transaction that reads it can't be overtaken by one. */
+export async function hasAccount(transaction, { id, authId }) {
+  return (await transaction.get(accountRef(authId))).get('playerId') === id;
+}
+
 export async function requireLivePlayer(transaction, playerId) {
-  if (!(await transaction.get(playerRef(playerId))).exists) throw denied('no-profile');
+  const player = dataOf(await transaction.get(playerRef(playerId)));
+  if (!player || !(await hasAccount(transaction, player))) throw denied('no-profile');
 }
 
 function write(transaction, changes) {
