@@ -33,18 +33,25 @@ export function openBoard(moment, selection) {
   const countAhead = ({ sortKey }) => count((all) => all.endBefore(sortKey));
   const countLevel = ({ sortKey }) => count((all) => all.startAt(sortKey).endAt(sortKey));
 
+  /** Consecutive `known` rows and the `limit` after them, ranked. With none, it starts at the top. */
+  async function extend(known, limit) {
+    const [first] = known;
+    const [next, ahead, level] = await Promise.all([
+      walk('desc', known.at(-1), limit),
+      first && countAhead(first),
+      first && countLevel(first),
+    ]);
+    return withRanks([...known, ...next.slice(0, limit)], { ahead, level });
+  }
+
   return {
     size: () => count((all) => all),
     rankOf: async (mark) => 1 + (await countAhead(mark)),
-    /** From the top, if there is no `mark`. */
-    below: async (mark, limit) => (await walk('desc', mark, limit)).slice(0, limit),
-    above: async (mark, limit) => (await walk('asc', mark, limit)).slice(-limit),
-
-    /** Ranks consecutive rows from anywhere on the board. */
-    async rank(rows) {
-      if (rows.length === 0) return rows;
-      const [ahead, level] = await Promise.all([countAhead(rows[0]), countLevel(rows[0])]);
-      return withRanks(rows, { ahead, level });
+    top: (limit) => extend([], limit),
+    below: async (mark, limit) => (await extend([mark], limit)).slice(1),
+    async around(mark, eachSide) {
+      const above = await walk('asc', mark, eachSide);
+      return extend(above.slice(-eachSide), 1 + eachSide);
     },
   };
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { BOARD_PAGE_SIZE, NEIGHBOURS, SCOPES, withRanks } from '../domain/board.js';
+import { BOARD_PAGE_SIZE, NEIGHBOURS, SCOPES } from '../domain/board.js';
+import { NEW_STANDING } from '../domain/elo.js';
 import { playerCall } from '../lib/callable.js';
 import { atOneMoment } from '../lib/moment.js';
 import { invalid } from '../lib/refusals.js';
@@ -9,8 +10,6 @@ import { modeRatingRef } from '../players/refs.js';
 import { openBoard } from './board.js';
 import { readCursor, writeCursor } from './cursor.js';
 import { regionName } from './scopes.js';
-
-const NO_GAMES = { rating: 1000, wins: 0, losses: 0 };
 
 const publicRow = ({ rank, playerId, displayName, rating, wins, losses }) => ({
   rank,
@@ -28,22 +27,18 @@ const selectionOf = (input, { country, state, cityKey }) => ({
   centre: input.scope === 'local' ? readCentre(input) : null,
 });
 
-async function readPage(board, selection, cursor) {
-  const mark = cursor ? readCursor(selection, cursor) : null;
-  const found = await board.below(mark, BOARD_PAGE_SIZE + 1);
+async function readPage(board, selection, mark) {
+  // One row more than a page tells whether another page follows.
+  const limit = BOARD_PAGE_SIZE + 1;
+  const found = await (mark ? board.below(mark, limit) : board.top(limit));
   const rows = found.slice(0, BOARD_PAGE_SIZE);
-  return {
-    rows: mark ? await board.rank(rows) : withRanks(rows),
-    nextCursor: found.length > rows.length ? writeCursor(selection, rows.at(-1)) : null,
-  };
+  return { rows, nextCursor: found.length === limit ? writeCursor(selection, rows.at(-1)) : null };
 }
 
-async function readAround(board, me) {
-  if (!me.ranked) return { rows: [], nextCursor: null };
-  const above = await board.above(me, NEIGHBOURS);
-  const rest = await board.below(above.at(-1), 1 + NEIGHBOURS);
-  return { rows: await board.rank([...above, ...rest]), nextCursor: null };
-}
+const readAround = async (board, me) => ({
+  rows: me.ranked ? await board.around(me, NEIGHBOURS) : [],
+  nextCursor: null,
+});
 
 /** A page of a board, or with `aroundMe` the caller's neighbours on it, and the caller's own row. */
 export const getLeaderboard = playerCall(
@@ -61,15 +56,15 @@ export const getLeaderboard = playerCall(
         readViewer(moment, playerId),
         moment.get(modeRatingRef(playerId, input.mode)),
       ]);
-      const me = { ...NO_GAMES, ...rating.data(), playerId, displayName: viewer.displayName };
+      const me = { ...NEW_STANDING, ...rating.data(), playerId, displayName: viewer.displayName };
       const selection = selectionOf(input, viewer);
+      const mark = cursor ? readCursor(selection, cursor) : null;
       const board = openBoard(moment, selection);
 
-      const { rows, nextCursor } = await (aroundMe
-        ? readAround(board, me)
-        : readPage(board, selection, cursor));
-      const listed = rows.find((row) => row.playerId === playerId);
-      const rank = me.ranked ? (listed?.rank ?? (await board.rankOf(me))) : null;
+      const [{ rows, nextCursor }, rank] = await Promise.all([
+        aroundMe ? readAround(board, me) : readPage(board, selection, mark),
+        me.ranked ? board.rankOf(me) : null,
+      ]);
       return {
         rows: rows.map(publicRow),
         me: publicRow({ ...me, rank }),

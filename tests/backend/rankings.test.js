@@ -184,6 +184,16 @@ test('a player has no rank or neighbours before their fifth game', async () => {
   });
 });
 
+test('a cursor still leads to exact ranks after its player has left the board', async () => {
+  const stayers = [...levelPlayers(2, { rating: 1300 }), ...levelPlayers(2, { rating: 1100 })];
+  const { rows } = await withLeague(mode, stayers, async () => {
+    const leavers = levelPlayers(BOARD_PAGE_SIZE - 2, { rating: 1200 });
+    const { nextCursor } = await withLeague(mode, leavers, () => board({ scope: 'state' }));
+    return board({ scope: 'state', cursor: nextCursor });
+  });
+  expect(rows.map(({ rank }) => rank)).toEqual([3, 3]);
+});
+
 test('a full last page offers no further one', async () => {
   const pages = await withLeague(mode, levelPlayers(BOARD_PAGE_SIZE), () =>
     allPages({ scope: 'state' }),
