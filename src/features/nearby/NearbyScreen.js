@@ -1,6 +1,8 @@
 import { LOCAL_RADIUS_KM } from '@basketball/functions/domain/position.js';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar.js';
+import { Button } from '../../components/Button.js';
+import { ErrorNotice } from '../../components/Notice.js';
 import { Pill } from '../../components/Pill.js';
 import { QueryList } from '../../components/QueryList.js';
 import { Row } from '../../components/Row.js';
@@ -28,8 +30,18 @@ export function NearbyScreen({ navigation }) {
       }
     </QueryView>
   );
+  const failure = nearby.isRefetchError && (
+    <ErrorNotice error={nearby.error}>
+      <Button
+        kind="link"
+        label={t('retry')}
+        busy={nearby.isFetching}
+        onPress={() => nearby.refetch()}
+      />
+    </ErrorNotice>
+  );
   return (
-    <Screen title={t('tabs.Nearby')} scroll={false}>
+    <Screen title={t('tabs.Nearby')} scroll={false} footer={failure}>
       <QueryList
         query={nearby}
         rows={nearby.data?.players ?? []}

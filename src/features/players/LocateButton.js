@@ -8,7 +8,7 @@ import { askForPosition } from './position.js';
 export function LocateButton(props) {
   const { mutate, isPending, error } = useMutation({
     mutationFn: askForPosition,
-    onSuccess: () => void queryClient.invalidateQueries({ queryKey: ['directory'] }),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: ['directory'] }),
   });
   return (
     <>

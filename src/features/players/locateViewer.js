@@ -10,8 +10,10 @@ import { currentPosition } from './position.js';
  */
 export async function locateViewer() {
   const position = await currentPosition();
-  const me = queryClient.getQueryData(playerQuery(myId()).queryKey);
-  if (position && me?.shareLocation && (position.lat !== me.lat || position.lng !== me.lng)) {
+  if (!position) return null;
+
+  const me = await queryClient.ensureQueryData(playerQuery(myId()));
+  if (me?.shareLocation && (position.lat !== me.lat || position.lng !== me.lng)) {
     await call('updateProfile', { position });
   }
   return position;

@@ -2,7 +2,6 @@ import { LOCAL_RADIUS_KM } from '@basketball/functions/domain/position.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/Button.js';
-import { Notice } from '../../components/Notice.js';
 import { Inline, Stack } from '../../components/Stack.js';
 import { Text } from '../../components/Text.js';
 import { space } from '../../theme/tokens.js';
@@ -15,7 +14,7 @@ export function BoardHeading({ board, scope }) {
   const { centre, region } = board.data;
   const area = centre ? t('withinRadius', { km: LOCAL_RADIUS_KM }) : (region ?? t('worldwide'));
   return (
-    <Stack gap="sm" style={styles.heading}>
+    <Stack gap="none" style={styles.heading}>
       <Inline>
         <Stack gap="none" fill>
           <Text role="heading" aria-level={2} variant="section">
@@ -32,12 +31,13 @@ export function BoardHeading({ board, scope }) {
         />
       </Inline>
       {scope === 'local' && !centre && (
-        <Notice message={t('noPosition')}>
-          <LocateButton kind="link" label={t('locate')} />
-        </Notice>
+        <LocateButton kind="link" label={t('locate')} style={styles.locate} />
       )}
     </Stack>
   );
 }
 
-const styles = StyleSheet.create({ heading: { paddingBottom: space.xs } });
+const styles = StyleSheet.create({
+  heading: { paddingBottom: space.xs },
+  locate: { alignSelf: 'flex-start', maxWidth: '100%' },
+});

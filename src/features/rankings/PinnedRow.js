@@ -1,4 +1,5 @@
 import { GAMES_TO_RANK } from '@basketball/functions/domain/board.js';
+import { gamesPlayed } from '@basketball/functions/domain/elo.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors, glow, size, space } from '../../theme/tokens.js';
@@ -10,7 +11,7 @@ export function PinnedRow({ me, onShowNeighbours, onLogGame }) {
   const isRanked = me.rank !== null;
   const next = isRanked
     ? t('pinned.showNeighbours')
-    : t('pinned.gamesLeft', { count: GAMES_TO_RANK - me.wins - me.losses });
+    : t('pinned.gamesLeft', { count: GAMES_TO_RANK - gamesPlayed(me) });
   return (
     <View style={styles.dock}>
       <StandingRow

@@ -1,10 +1,11 @@
 import { MODES } from '@basketball/functions/domain/modes.js';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useLayoutEffect } from 'react';
+import { useEffect, useLayoutEffect } from 'react';
 import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn.js';
 import { accountStore } from '../../lib/accountStore.js';
 import { call } from '../../lib/call.js';
 import { keptOnDevice, queryClient } from '../../lib/queryClient.js';
+import { useMe } from '../players/api.js';
 import { locateViewer } from '../players/locateViewer.js';
 import { joinPages } from './pages.js';
 
@@ -33,16 +34,20 @@ const dropLaterPages = (queryKey) =>
 /** An infinite query of `{ rows, me, region, centre, readAt }`. */
 export function useBoard({ mode, scope }) {
   useLayoutEffect(() => void dropLaterPages(boardKey(mode, scope)), [mode, scope]);
-  return useRefetchOnReturn(
-    useInfiniteQuery({
-      queryKey: boardKey(mode, scope),
-      queryFn: ({ pageParam }) => fetchPage({ mode, scope }, pageParam),
-      initialPageParam: null,
-      getNextPageParam: ({ centre, nextCursor }) => nextCursor && { centre, cursor: nextCursor },
-      select: joinPages,
-      ...alwaysChecked,
-    }),
-  );
+  const board = useInfiniteQuery({
+    queryKey: boardKey(mode, scope),
+    queryFn: ({ pageParam }) => fetchPage({ mode, scope }, pageParam),
+    initialPageParam: null,
+    getNextPageParam: ({ centre, nextCursor }) => nextCursor && { centre, cursor: nextCursor },
+    select: joinPages,
+    ...alwaysChecked,
+  });
+
+  // An opponent may approve your game while you watch the board.
+  const myRating = useMe().data?.ratings?.[mode];
+  const { refetch } = board;
+  useEffect(() => void refetch({ cancelRefetch: false }), [myRating, refetch]);
+  return useRefetchOnReturn(board);
 }
 
 /** A query of the `rows` around your own, with their `readAt`. */
