@@ -16,8 +16,7 @@ import { LOOPBACK, PROJECT_ID, localStack } from './localStack.js';
 setLogLevel('silent');
 
 /** A signed-out client of the local stack, with no more rights than the app has. */
-export function connect() {
-  const { ports } = localStack();
+export function connect(ports = localStack().ports) {
   const app = initializeApp({ projectId: PROJECT_ID, apiKey: 'local' }, randomUUID());
   const [auth, db, functions] = [initializeAuth(app), getFirestore(app), getFunctions(app)];
   connectAuthEmulator(auth, `http://${LOOPBACK}:${ports.auth}`, { disableWarnings: true });

@@ -75,5 +75,5 @@ export async function startEmulators(stack, { flags = [], beforeStop } = {}) {
     });
   });
   isReady = true;
-  return { stop };
+  return { stop, pid: cli.pid, output: cli.all };
 }
