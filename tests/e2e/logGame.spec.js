@@ -70,7 +70,7 @@ test('a game that both sides log counts once, and a rematch with its score count
 
   await button(pageB, 'Rematch').click();
   await fillScores(pageB, 9, 11);
-  await button(pageB, 'Save as a separate game').click();
+  await button(pageB, 'Save as separate').click();
 
   await gamesIn(pageA, 'Waiting for you').click();
   await button(pageA, 'Approve').click();

@@ -22,9 +22,9 @@ export function GameScreen({ route }) {
   const queuedCorrection = outbox.find(({ correctionOf }) => correctionOf === gameId);
   const stored = useStoredGame(gameId, { enabled: !queued?.isQueued });
   const game = stored.data ? { ...queued, ...stored.data } : queued;
+  const correctedBy = queuedCorrection?.id ?? game?.correctedBy;
+  if (game) return <Game game={{ ...game, correctedBy }} />;
 
-  if (game)
-    return <Game game={{ ...game, correctedBy: queuedCorrection?.id ?? game.correctedBy }} />;
   const isClosedToMe = stored.error && reasonOf(stored.error) === 'permission-denied';
   return (
     <Screen title={t('game.untitled')}>
@@ -48,8 +48,8 @@ function Game({ game }) {
       footer={choices.main && <MainAction game={game} choice={choices.main} />}
     >
       <ResultCard game={game} now={now} />
-      <Lineups game={game} />
       {choices.rate && <Sportsmanship game={game} />}
+      <Lineups game={game} />
       <MoreActions game={game} choices={choices.more} />
     </Screen>
   );

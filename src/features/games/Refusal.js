@@ -10,16 +10,19 @@ import { Report } from './game/Report.js';
 import { discardUnsent, queueAnswer } from './outboxApi.js';
 
 /** Why the server refused what was queued for a game, and the ways forward. */
-export function Refusal({ game }) {
+export function Refusal({ game, onDiscard }) {
   const { t } = useTranslation('games');
   const openDraft = useOpenDraft();
   const { decision, refusal, reason } = game.unsent;
   if (reasonOf(refusal) === 'twin') return <SeparateGameQuestion game={game} />;
 
-  const discard = () => discardUnsent(game.id);
+  const discard = () => {
+    discardUnsent(game.id);
+    onDiscard?.();
+  };
   const edit = () => {
-    openDraft(editDraft(game));
     discard();
+    openDraft(editDraft(game));
   };
 
   return (

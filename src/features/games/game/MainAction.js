@@ -1,4 +1,5 @@
 import { gameProblems } from '@basketball/functions/domain/games.js';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button.js';
 import { Notice } from '../../../components/Notice.js';
@@ -23,6 +24,12 @@ function useSendAgain() {
     if (Object.keys(gameProblems(copy, now)).length > 0) openDraft(draft);
     else queueGame(copy).then(showGame, showError);
   };
+}
+
+function Refused({ game }) {
+  const navigation = useNavigation();
+  // A game that never reached the server leaves nothing to show.
+  return <Refusal game={game} onDiscard={() => game.isQueued && navigation.goBack()} />;
 }
 
 function Sending({ game }) {
@@ -89,7 +96,7 @@ function PlayOn({ game }) {
 }
 
 const ACTIONS = {
-  refused: Refusal,
+  refused: Refused,
   sending: Sending,
   answer: Answer,
   correct: Correct,

@@ -1,0 +1,147 @@
+import { rateGame } from '@basketball/functions/domain/elo.js';
+import { STATUSES } from '@basketball/functions/domain/games.js';
+import { HOUR } from '@basketball/functions/domain/time.js';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+import { aPlayer, renderScreen } from '../../../tests/support/renderScreen.js';
+import { Button } from '../../components/Button.js';
+import { GameHistoryScreen } from './GameHistoryScreen.js';
+import { GameScreen } from './GameScreen.js';
+import { LogGameScreen } from './LogGameScreen.js';
+import { OpenGames } from './OpenGames.js';
+
+const players = [
+  aPlayer('dre', 'Andre Cole'),
+  aPlayer('dee', 'Dee Park'),
+  aPlayer('sam', 'Sam Ito'),
+];
+
+const aGame = (fields) => ({
+  id: 'game',
+  mode: '1v1',
+  submittedBy: 'dre',
+  teamA: ['dre'],
+  teamB: ['me'],
+  scoreA: 15,
+  scoreB: 21,
+  status: 'Pending',
+  playedAt: Date.now() - 2 * HOUR,
+  createdAt: Date.now() - 2 * HOUR,
+  ...fields,
+});
+
+const myLists = (lists) =>
+  ['toAnswer', 'awaited', 'results'].map((list) => [['games', 'mine', list], lists[list] ?? []]);
+const standing = (rating, wins = 0) => ({ rating, wins, losses: 0 });
+const press = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
+const type = (label, text) =>
+  act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+
+const renderGame = (game, ...cached) =>
+  renderScreen(GameScreen, {
+    params: { gameId: game.id },
+    players,
+    cached: [[['game', game.id], game], ...cached],
+  });
+
+function renderVerified(fields, standings) {
+  const game = aGame({ status: 'Verified', verifiedBy: 'me', ...fields });
+  const changes = rateGame(game, standings).map((change) => ({
+    ...change,
+    gamesBefore: standings[change.playerId]?.wins ?? 0,
+  }));
+  return renderGame(game, [['ratingChanges', game.id], changes]);
+}
+
+test('Home shows the time left, drops a game that ran out, and opens one', async () => {
+  const toAnswer = [aGame(), aGame({ id: 'late', createdAt: Date.now() - 73 * HOUR })];
+  const navigations = await renderScreen(OpenGames, { players, cached: myLists({ toAnswer }) });
+  expect(screen.getByRole('button')).toHaveTextContent(/Beat Andre Cole70 hours left21–15Review/);
+  await press(/Review/);
+  expect(navigations).toMatchObject([{ name: 'Game', params: { gameId: 'game' } }]);
+});
+
+test('Home never takes no signal for having no games', async () => {
+  await renderScreen(OpenGames);
+  expect(screen.getByText('No connection')).toBeOnTheScreen();
+  expect(screen.queryByText('No games yet')).toBeNull();
+});
+
+test('a recent opponent and court are a tap each, and a double Save queues one game', async () => {
+  const FormOverHome = () => [<OpenGames key="home" />, <LogGameScreen key="form" />];
+  await renderScreen(FormOverHome, {
+    players,
+    cached: [
+      ...myLists({ results: [aGame({ status: 'Verified', courtName: 'Elm Park' })] }),
+      [['modeRating', 'me', '1v1'], standing(1200)],
+      [['modeRating', 'dre', '1v1'], standing(1400)],
+    ],
+  });
+  await press('Andre Cole');
+  await press('Elm Park');
+  expect(screen.getByLabelText('At stake')).toHaveTextContent(/24%.*\+24.*−8/);
+
+  await type('Your score', '11');
+  await type('Their score', '7');
+  const save = screen.getByRole('button', { name: 'Save game' });
+  await act(async () => [save, save].forEach((button) => fireEvent.press(button)));
+  expect(screen.getByRole('button', { name: /Queued/ })).toHaveTextContent(/Elm Park.*11–7/);
+});
+
+test('a rematch sets a typed game aside, and clearing it brings that game back', async () => {
+  const game = aGame({ status: 'Verified' });
+  const GameThenForm = ({ route }) => {
+    const [isLogging, setIsLogging] = useState(false);
+    return [
+      <Button key="switch" label="Switch" onPress={() => setIsLogging(!isLogging)} />,
+      isLogging ? <LogGameScreen key="form" /> : <GameScreen key="game" route={route} />,
+    ];
+  };
+  const cached = myLists({ results: [game] });
+  await renderScreen(GameThenForm, { params: { gameId: game.id }, players, cached });
+  await press('Switch');
+  await type('Your score', '17');
+  for (const name of ['Switch', 'Rematch', 'Switch']) await press(name);
+  expect(screen.getByLabelText('Your score')).toHaveDisplayValue('');
+  expect(screen.getByLabelText('Opponent')).toHaveTextContent('Andre Cole');
+
+  await press('Clear');
+  await press('Clear the form');
+  expect(screen.getByLabelText('Your score')).toHaveDisplayValue('17');
+});
+
+test('a dispute that is closed unsent keeps what was typed', async () => {
+  await renderGame(aGame());
+  await press('Dispute');
+  await type('Reason', 'We stopped at 19');
+  await press('Close');
+  await press('Dispute');
+  await press('Send dispute');
+  expect(screen.getByText(/Your dispute is saved/)).toBeOnTheScreen();
+});
+
+test('a huge favorite sees +0, and why', async () => {
+  await renderVerified({}, { me: standing(2000) });
+  expect(screen.getByLabelText('You')).toHaveTextContent(/win still counts.*\+02000 → 2000/);
+});
+
+test('a latecomer sees who approved, and why teammates moved by different amounts', async () => {
+  const twos = { mode: '2v2', teamA: ['dre', 'sam'], teamB: ['me', 'dee'], verifiedBy: 'dee' };
+  await renderVerified(twos, { me: standing(1000, 29), dee: standing(1000, 30) });
+  expect(screen.getByText('Dee Park approved this result.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Your team')).toHaveTextContent(
+    /first 30 games of 2v2.*Game 30 · 32 .*\+16.*Game 31 · 24 .*\+12/,
+  );
+});
+
+test('history lists games, and a filter that needs a signal says so', async () => {
+  const pages = [{ rows: [aGame({ status: 'Expired' })] }];
+  await renderScreen(GameHistoryScreen, {
+    params: { playerId: 'me' },
+    players,
+    cached: [[['games', 'history', 'me', undefined, STATUSES], { pages, pageParams: [null] }]],
+  });
+  expect(screen.getByRole('button', { name: /Andre Cole/ })).toHaveTextContent(/21–15Expired/);
+  fireEvent.press(screen.getByRole('radio', { name: 'Disputed' }));
+  expect(await screen.findByText('No connection')).toBeOnTheScreen();
+});
