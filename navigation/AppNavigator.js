@@ -6,7 +6,7 @@ import { KnownPeopleSync } from '../src/features/players/knownPeopleApi.js';
 import { useIsMotionWanted } from '../src/hooks/useIsMotionWanted.js';
 import { navigationTheme } from '../src/theme/libraryThemes.js';
 import { linking, startingState } from './linking.js';
-import { screens } from './routes/index.js';
+import { screens } from './routes.js';
 import { Tabs } from './Tabs.js';
 
 const Stack = createNativeStackNavigator();

@@ -3,15 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../src/components/Icon.js';
+import { useUnreadCount } from '../src/features/chat/inboxApi.js';
+import { useGamesBadge } from '../src/features/games/useOpenGames.js';
 import { colors, size, space, typography } from '../src/theme/tokens.js';
-import { tabs, useTabBadges } from './routes/index.js';
+import { tabs } from './routes.js';
 
 const Tab = createBottomTabNavigator();
 
 export function Tabs() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const badges = useTabBadges();
+  const badges = { Home: useGamesBadge(), Inbox: useUnreadCount() };
 
   const optionsOf = ({ route: { name } }) => {
     const [tab, count] = [t(`tabs.${name}`), badges[name]];

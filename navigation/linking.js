@@ -1,6 +1,6 @@
 import { createURL } from 'expo-linking';
 import { useSession } from '../src/lib/session.js';
-import { screens, tabs } from './routes/index.js';
+import { screens, tabs } from './routes.js';
 
 const pathsOf = (routes) =>
   Object.fromEntries(Object.entries(routes).map(([name, { path }]) => [name, path]));

@@ -1,3 +1,0 @@
-import { NewMessageScreen } from '../../src/features/chat/NewMessageScreen.js';
-
-export const screens = { NewMessage: { screen: NewMessageScreen, path: 'new-message' } };
