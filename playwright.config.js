@@ -3,6 +3,7 @@ import { launchOptions, phone } from './scripts/lib/browser.js';
 
 export default defineConfig({
   testDir: 'tests/e2e',
+  globalSetup: './tests/e2e/support/warmUp.js',
   fullyParallel: true,
   workers: 2,
   timeout: 120_000,

@@ -7,11 +7,6 @@ import { button, field, section, sheet, tab, text } from './support/controls.js'
 import { expect, test } from './support/fixtures.js';
 import { goOffline, goOnline } from './support/network.js';
 import { pickPlayer } from './support/picker.js';
-import { warmUp } from './support/warmUp.js';
-
-test.beforeEach(() =>
-  warmUp('searchPlayers', 'getPaymentMethods', 'enterTournament', 'changeEntry', 'claimPrize'),
-);
 
 const method = (page, name) => page.getByRole('radio', { name, exact: true });
 

@@ -1,7 +1,10 @@
+import * as functions from '../../../functions/index.js';
 import { localStack } from '../../../scripts/lib/localStack.js';
 
-/** Starts these callables' processes, which on a busy machine takes longer than the app will wait. */
-export async function warmUp(...names) {
-  for (const name of names)
+/** Starts each callable's process, which on a busy machine takes longer than the app will wait. */
+export default async function warmUp() {
+  for (const [name, { __endpoint }] of Object.entries(functions)) {
+    if (!__endpoint?.callableTrigger) continue;
     await fetch(`${localStack().functionsUrl}/${name}`, { method: 'OPTIONS' });
+  }
 }
