@@ -1,5 +1,8 @@
-import { HOUR } from '../../functions/domain/time.js';
+import { randomUUID } from 'node:crypto';
+import { doc, setDoc } from 'firebase/firestore';
+import { DAY, HOUR } from '../../functions/domain/time.js';
 import { closeClients, logGame, onboard, playGame, signUp } from '../lib/client.js';
+import { openDirect, sendMessage, startGroup } from '../lib/social.js';
 import { ROSTER } from './roster.js';
 
 const COURTS = ['Make-Believe Park', 'Demo Street Gym', 'Sample Rec Center'];
@@ -36,14 +39,29 @@ async function playSeason(players) {
   }
 }
 
+async function planNextWeek([allie, buzz, sky, cross]) {
+  await logGame([buzz], [allie], { scoreA: 21, scoreB: 18, courtName: COURTS[0] });
+  await sendMessage(buzz, await openDirect(buzz, allie), 'Good game. Rematch on Saturday?');
+  await sendMessage(sky, await startGroup(sky, [allie, buzz, cross]), 'Who has next?');
+  await setDoc(doc(allie.db, 'recurringSeries', randomUUID()), {
+    hostId: allie.playerId,
+    title: 'Demo evening run',
+    court: COURTS[0],
+    mode: '3v3',
+    weekdays: [2, 4, 6],
+    startTime: '18:00',
+    timeZone: 'America/Chicago',
+    endDate: new Date(Date.now() + 60 * DAY).toISOString().slice(0, 10),
+    cancelledDates: [],
+  });
+}
+
 /** Fills the local stack through the calls that the app makes, with no more rights than it has. */
 export async function seedLeague() {
   const players = [];
   for (const { signIn, profile } of ROSTER)
     players.push(await onboard(await signUp(signIn), profile));
   await playSeason(players);
-
-  const [allie, buzz] = players;
-  await logGame([buzz], [allie], { scoreA: 21, scoreB: 18, courtName: COURTS[0] });
+  await planNextWeek(players);
   await closeClients();
 }
