@@ -15,7 +15,7 @@ export const keyDocuments = () => collection('searchKeys');
 const idOfKey = (key) => createHash('sha256').update(key).digest('hex').slice(0, 24);
 export const keyIdsOf = (entry) => keysOfEntry(entry).map(idOfKey);
 
-const readKeys = (ids) => db().getAll(...ids.map((id) => keyDocuments().doc(id)));
+const keyRef = (id) => keyDocuments().doc(id);
 
 // A key's document maps player ids to one string each, which decodes faster than a map would.
 const pack = ({ displayName, home }) => `${displayName}\n${home}`;
@@ -43,12 +43,13 @@ export function editKey(transaction, key, wanted) {
   const listed = key.get('players') ?? {};
   const changes = Object.entries(wanted).filter(([id, packed]) => listed[id] !== packed);
   const room = Math.max(0, KEY_CAPACITY - Object.keys(listed).length);
-  const players = [
-    ...changes.filter(([id]) => id in listed),
-    ...changes.filter(([id]) => !(id in listed)).slice(0, room),
-  ].map(([id, packed]) => [id, packed ?? FieldValue.delete()]);
-  if (players.length === 0) return;
-  transaction.set(key.ref, { players: Object.fromEntries(players) }, { merge: true });
+  const newcomers = changes.filter(([id]) => !(id in listed));
+  const edits = [...changes.filter(([id]) => id in listed), ...newcomers.slice(0, room)];
+
+  const merge = (fields) => transaction.set(key.ref, fields, { merge: true });
+  if (newcomers.length > room && !key.get('hasOverflowed')) merge({ hasOverflowed: true });
+  if (edits.length === 0) return;
+  merge({ players: Object.fromEntries(edits.map(([id, to]) => [id, to ?? FieldValue.delete()])) });
 }
 
 /**
@@ -61,8 +62,8 @@ export async function reindex(transaction, { before = [], after = [] }) {
   if (isDeepStrictEqual(leaving, joining)) return;
 
   const wanted = wantedByKey(leaving, joining);
-  for (const key of await readKeys([...wanted.keys()]))
-    editKey(transaction, key, wanted.get(key.id));
+  const keys = await db().getAll(...[...wanted.keys()].map(keyRef));
+  for (const key of keys) editKey(transaction, key, wanted.get(key.id));
   for (const { playerId } of leaving) transaction.delete(nameRows().doc(playerId));
   for (const entry of joining) {
     transaction.set(nameRows().doc(entry.playerId), { ...entry, position: positionOf(entry) });
@@ -71,13 +72,18 @@ export async function reindex(transaction, { before = [], after = [] }) {
 
 /** The stored index as `findPage` reads it, for one searcher. */
 export const storedIndex = (searcherId) => ({
-  async searcherHome() {
-    const searcher = dataOf(await playerRef(searcherId).get());
-    if (!searcher) throw denied('no-profile');
-    return entryOf(searcher).home;
+  async lookUp(keys) {
+    const [searcher, ...read] = await db().getAll(
+      playerRef(searcherId),
+      ...keys.map(idOfKey).map(keyRef),
+    );
+    if (!searcher.exists) throw denied('no-profile');
+    return {
+      home: entryOf(dataOf(searcher)).home,
+      entries: read.flatMap(entriesOfKey),
+      wholeKeys: keys.filter((_, index) => !read[index].get('hasOverflowed')),
+    };
   },
-
-  listedUnder: async (keys) => (await readKeys(keys.map(idOfKey))).flatMap(entriesOfKey),
 
   async between(after, before, limit) {
     const stretch = nameRows().orderBy('position').startAfter(after).endBefore(before).limit(limit);

@@ -26,6 +26,9 @@ const gramKeys = (letters, size) =>
     (start) => `gram ${letters.slice(start, start + size)}`,
   );
 
+const insideKeys = (letters) =>
+  [MIN_INSIDE_LETTERS, LONG_GRAM].flatMap((size) => gramKeys(letters.slice(1), size));
+
 /** Two common words are rare together, even by their first letters. */
 const pairKeys = (heads) =>
   heads
@@ -65,8 +68,7 @@ export function keysOfEntry({ displayName, home }) {
     ...heads.flatMap((head) => upTo(head.length).map((last) => startKey(head.slice(0, last + 1)))),
     ...heads.flatMap((head) => [homeKey(home, head[0]), homeKey(home, head)]),
     ...pairKeys(heads),
-    ...gramKeys(name.letters.slice(1), MIN_INSIDE_LETTERS),
-    ...gramKeys(name.letters.slice(1), LONG_GRAM),
+    ...insideKeys(name.letters),
     ...spellings.flatMap((spelling) => slipKeys(spelling)),
   ];
   return [...new Set(keys)];
@@ -85,13 +87,22 @@ export function keysOfQuery({ written, letters, words, native }) {
   const slips = typed.length < MIN_SLIP_LETTERS ? [] : [-1, 0, 1];
   const keys = [
     exactKey(written),
-    startKey(headOf(letters)),
+    startKeyOfQuery({ letters }),
     ...pairKeys(longestWords.map(headOf)),
     ...spreadOver(gramKeys(letters, gramSize), GRAMS_READ),
     ...slips.flatMap((change) => slipKeys(typed, typed.length + change)),
   ];
   return [...new Set(keys)];
 }
+
+/** The key of every name with a word that starts as the query does. */
+export const startKeyOfQuery = ({ letters }) => startKey(headOf(letters));
+
+/** Keys that every name beginning with the query has. */
+export const keysOfBeginning = ({ letters }) => [
+  startKeyOfQuery({ letters }),
+  ...insideKeys(letters),
+];
 
 /** The key that finds the searcher's neighbours, however common their name is elsewhere. */
 export const homeKeyOfQuery = ({ letters }, home) =>

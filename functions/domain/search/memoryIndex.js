@@ -7,15 +7,19 @@ export function memoryIndex(entries) {
   for (const entry of entries) {
     for (const key of keysOfEntry(entry)) {
       if (!byKey.has(key)) byKey.set(key, []);
-      if (byKey.get(key).length < KEY_CAPACITY) byKey.get(key).push(entry);
+      byKey.get(key).push(entry);
     }
   }
+  const holdersOf = (key) => byKey.get(key) ?? [];
   const byPosition = new Map(entries.map((entry) => [positionOf(entry), entry]));
   const positions = [...byPosition.keys()].sort();
 
   return (home) => ({
-    searcherHome: async () => home,
-    listedUnder: async (keys) => keys.flatMap((key) => byKey.get(key) ?? []),
+    lookUp: async (keys) => ({
+      home,
+      entries: keys.flatMap((key) => holdersOf(key).slice(0, KEY_CAPACITY)),
+      wholeKeys: keys.filter((key) => holdersOf(key).length <= KEY_CAPACITY),
+    }),
     between: async (after, before, limit) =>
       positions
         .filter((position) => position > after && position < before)

@@ -1,6 +1,6 @@
 import { positionOf } from './entries.js';
 import { foldQuery } from './fold.js';
-import { homeKeyOfQuery, keysOfQuery } from './keys.js';
+import { homeKeyOfQuery, keysOfBeginning, keysOfQuery, startKeyOfQuery } from './keys.js';
 import { alphabeticalRankOf, byRank, rankOf } from './rank.js';
 
 export const PAGE_SIZE = 15;
@@ -13,6 +13,18 @@ const ranked = (entries, rank) =>
   entries.map((entry) => ({ ...entry, rank: rank(entry) })).filter((entry) => entry.rank);
 
 const onceEach = (entries) => [...new Map(entries.map((one) => [one.playerId, one])).values()];
+
+/** Reads the query's keys, and goes to the city and the alphabet only for whom those may lack. */
+async function gather(index, query, after) {
+  const { home, entries, wholeKeys } = await index.lookUp(keysOfQuery(query));
+  const hasNeighbours = wholeKeys.includes(startKeyOfQuery(query));
+  const hasBeginnings = keysOfBeginning(query).some((key) => wholeKeys.includes(key));
+  const [neighbours, stretch] = await Promise.all([
+    hasNeighbours ? { entries: [] } : index.lookUp([homeKeyOfQuery(query, home)]),
+    hasBeginnings ? [] : index.between(after, query.letters + AFTER_ALL, PAGE_SIZE + 1),
+  ]);
+  return { home, listed: onceEach([...neighbours.entries, ...entries]), stretch };
+}
 
 /** The best entries after `lastRank`, and the last of the alphabet that needn't be read again. */
 function takePage(keyed, alphabetical, lastRank) {
@@ -35,8 +47,7 @@ function takePage(keyed, alphabetical, lastRank) {
  * list, which are bounded and the same for each page, with the next stretch of the names that begin
  * with the query, which can be any number. `index` has:
  *
- * - `searcherHome()`
- * - `listedUnder(keys)`: those keys' entries
+ * - `lookUp(keys)`: the searcher's `home`, the keys' `entries`, and `wholeKeys`, which turned nobody away
  * - `between(after, before, limit)`: entries by position
  */
 export async function findPage(index, typed, cursor) {
@@ -45,16 +56,9 @@ export async function findPage(index, typed, cursor) {
   const [lastRank, reached] = (cursor ?? '|').split('|');
   const after = reached.startsWith(query.letters) ? reached : query.letters;
 
-  const homeRead = index.searcherHome();
-  const [home, neighbours, listed, stretch] = await Promise.all([
-    homeRead,
-    homeRead.then((own) => index.listedUnder([homeKeyOfQuery(query, own)])),
-    index.listedUnder(keysOfQuery(query)),
-    index.between(after, query.letters + AFTER_ALL, PAGE_SIZE + 1),
-  ]);
-
+  const { home, listed, stretch } = await gather(index, query, after);
   const byMatch = (entry) => rankOf(query, entry, home);
-  const keyed = ranked(onceEach([...neighbours, ...listed]), byMatch);
+  const keyed = ranked(listed, byMatch);
   const alphabetical = ranked(stretch, (entry) => alphabeticalRankOf(query, entry));
   const { entries, endRank, passed } = takePage(keyed, alphabetical, lastRank);
   return {
