@@ -37,7 +37,7 @@ export function useFollowCounts({ id, followerCount = 0, followingCount = 0 }) {
   const changes = useTies(FOLLOW.path, changedIds).map((now, at) => uncounted(now, counted[at]));
 
   return {
-    followerCount: followerCount + uncounted(isTied, isCounted),
+    followerCount: Math.max(0, followerCount + uncounted(isTied, isCounted)),
     followingCount: changes.reduce((sum, change) => sum + change, followingCount),
   };
 }

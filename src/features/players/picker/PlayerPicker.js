@@ -63,8 +63,6 @@ export function PlayerPicker({
         blurOnSubmit={!active}
         onSubmitEditing={() => active && pick(active)}
       />
-      {!search.query && beforeTyping}
-      <SearchStatus search={search} />
       <ActiveRowAnnouncement person={active} />
       <FlatList
         ref={listRef}
@@ -82,6 +80,12 @@ export function PlayerPicker({
             onPress={() => pick(person)}
           />
         )}
+        ListHeaderComponent={
+          <>
+            {!search.query && beforeTyping}
+            <SearchStatus search={search} />
+          </>
+        }
         ListEmptyComponent={<NoRows search={search} />}
         ListFooterComponent={hasMore ? <Unanswered query={found} /> : null}
         onEndReached={onEndReached}

@@ -39,7 +39,7 @@ export function SearchBox({ value, onClear, ...props }) {
 
 const styles = StyleSheet.create({
   box: { marginHorizontal: space.lg, justifyContent: 'center' },
-  text: { paddingLeft: size.target, paddingRight: size.target },
+  text: { marginHorizontal: size.target - space.lg },
   lens: { position: 'absolute', left: space.md, pointerEvents: 'none' },
   clear: { position: 'absolute', right: space.none },
 });

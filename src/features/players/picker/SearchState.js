@@ -8,13 +8,17 @@ import { Text } from '../../../components/Text.js';
 import { describeError } from '../../../lib/errors.js';
 import { colors, size, space } from '../../../theme/tokens.js';
 
+function titleOf(status, count, hasMore) {
+  if (status === 'searching') return 'searching';
+  if (status === 'done') return hasMore ? 'more' : 'found';
+  if (count === 0) return null;
+  return status === 'idle' ? 'known' : 'saved';
+}
+
 /** Above the rows: what they are, or why they aren't everyone. */
 export function SearchStatus({ search: { rows, status, found } }) {
   const { t } = useTranslation('search');
-  const count = rows.length;
-  const counted = t(found.hasNextPage ? 'status.more' : 'status.found', { count });
-  const titles = { searching: t('status.searching'), done: counted };
-  const title = titles[status] ?? (count > 0 ? t('status.known') : '');
+  const title = titleOf(status, rows.length, found.hasNextPage);
 
   return (
     <Stack gap="sm" style={styles.status}>
@@ -26,7 +30,7 @@ export function SearchStatus({ search: { rows, status, found } }) {
       )}
       <Inline style={styles.title}>
         <Text role="status" aria-live="polite" variant="section" tone="muted">
-          {title}
+          {title && t(`status.${title}`, { count: rows.length })}
         </Text>
         {status === 'searching' && <ActivityIndicator aria-hidden color={colors.accent} />}
       </Inline>
