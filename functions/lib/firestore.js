@@ -5,7 +5,18 @@ const PAGE_SIZE = 200;
 
 export const collection = (path) => db().collection(path);
 export const doc = (path, id) => collection(path).doc(id);
-export const transact = (work) => db().runTransaction(work, { maxAttempts: 10 });
+
+// When a read loses a race for a lock, the SDK repeats it inside the aborted transaction. It then
+// takes the emulator's answer for a bad request, and would give up instead of starting again.
+function rethrowLostRace(error) {
+  if (/Transaction is invalid or closed/.test(error.message)) error.code = GrpcStatus.ABORTED;
+  throw error;
+}
+
+export const transact = (work) =>
+  db().runTransaction((transaction) => work(transaction).catch(rethrowLostRace), {
+    maxAttempts: 10,
+  });
 
 /** A snapshot's fields with its id, or null where there is no such document. */
 export const dataOf = (snapshot) =>
