@@ -34,8 +34,8 @@ export function RatingCard() {
       label={t('card.spoken', { standings })}
       onPress={() => navigation.navigate('Stats', { playerId, mode })}
     >
-      <Inline spread wrap>
-        <Stack gap="none">
+      <Inline>
+        <Stack gap="none" fill>
           <Text variant="caption" tone="muted">
             {t('card.title', { mode })}
           </Text>

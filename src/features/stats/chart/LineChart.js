@@ -61,6 +61,7 @@ const Curve = memo(function Curve({ layout: { grid, points, y, left, right, bott
   // Screens lower in the stack share the web page, and so its ids.
   const washId = useId().replace(/\W/g, '');
   const line = `M${points.map((point) => point.map((value) => value.toFixed(1))).join('L')}`;
+  const isCrowded = points.length * size.line > right - left;
   return (
     <G>
       <Defs>
@@ -88,7 +89,7 @@ const Curve = memo(function Curve({ layout: { grid, points, y, left, right, bott
         d={line}
         fill="none"
         stroke={colors.accent}
-        strokeWidth={size.line}
+        strokeWidth={isCrowded ? size.hairline : size.line}
         strokeLinejoin="round"
         strokeLinecap="round"
       />
