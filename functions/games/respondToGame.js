@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { SCORE } from '../domain/games.js';
+import { withBatchedReads } from '../lib/batchedReads.js';
 import { playerCall } from '../lib/callable.js';
 import { transact } from '../lib/firestore.js';
 import { denied, invalid, notNow } from '../lib/refusals.js';
@@ -32,7 +33,7 @@ const answer = (gameId, playerId, decide) =>
     const game = await requireOwnGame(transaction, gameId, playerId);
     if (!game.teamB.includes(playerId)) throw denied('not-opponent');
     if (isOverdue(game, Date.now())) return settle(transaction, game, EXPIRED);
-    return game.status === 'Pending' ? decide(transaction, game) : game;
+    return game.status === 'Pending' ? decide(withBatchedReads(transaction), game) : game;
   });
 
 async function approve({ gameId, separateGame }, playerId) {
