@@ -32,7 +32,7 @@ const verified = { ...pending, status: 'Verified' };
 
 describeAccess('games, while Pending', {
   path: GAME,
-  data: pending,
+  data: { ...pending, courtName: 'Zilker Park', correctionOf: OTHER },
   change: { scoreB: 3 },
   filters: [where('teamA', 'array-contains', OWNER)],
   allow: { get: ['owner'], list: ['owner'], create: ['owner'] },

@@ -1,5 +1,7 @@
 import { MAX_LENGTH } from '../../../functions/domain/limits.js';
+import { eraseGames } from '../../../functions/games/erase.js';
 import { reportGame, withdrawGame } from '../../../functions/games/index.js';
+import { erasePlayer } from '../../../functions/players/erase.js';
 import { modeRatingRef } from '../../../functions/players/refs.js';
 import { eventually, refusal, stored } from '../../support/backend.js';
 import {
@@ -18,8 +20,20 @@ import {
 } from '../../support/games.js';
 import { logGame, newPlayers } from '../../support/players.js';
 
-const giveStanding = ({ playerId }, mode, standing) =>
-  modeRatingRef(playerId, mode).set({ rating: 1000, wins: 0, losses: 0, ...standing });
+const withGivenStanding = [];
+
+function giveStanding({ playerId }, mode, standing) {
+  withGivenStanding.push(playerId);
+  return modeRatingRef(playerId, mode).set({ rating: 1000, wins: 0, losses: 0, ...standing });
+}
+
+// No games explain those standings, so they would fail any later audit of the shared database.
+afterEach(async () => {
+  for (const playerId of withGivenStanding.splice(0)) {
+    await erasePlayer(playerId);
+    await eraseGames(playerId);
+  }
+});
 
 test('a logged game moves nothing until the opponent approves it', async () => {
   const [ana, ben] = await newPlayers(2);
