@@ -14,8 +14,11 @@ test('acceptance 2: an approval moves both ratings, and both sides rate sportsma
   await logGame([a], [b]);
   const [pageA, pageB] = await Promise.all([openApp(a), openApp(b)]);
   await expect(gamesIn(pageA, 'Waiting for them')).toBeVisible();
+  const standing = (page) => button(page, /^Your stats/);
+  for (const page of [pageA, pageB]) await expect(standing(page)).toContainText('1000');
 
   await gamesIn(pageB, 'Waiting for you').click();
+  await expect(section(pageB, 'At stake')).toContainText('−16');
   await button(pageB, 'Approve').click();
   await pageA.getByRole('link', { name: `${b.displayName} approved your 1v1 game` }).click();
 
@@ -34,7 +37,7 @@ test('acceptance 2: an approval moves both ratings, and both sides rate sportsma
       .toMatchObject({ sportsmanshipAvg: 4, sportsmanshipCount: 1 });
 
     await button(page, 'Back').click();
-    await expect(button(page, /^Your stats/)).toContainText(`${rating}${record}`);
+    await expect(standing(page)).toContainText(`${rating}${record}`);
   }
 });
 

@@ -2,13 +2,12 @@ import { playersOf } from '@basketball/functions/domain/games.js';
 import { useQueries } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { playerQuery } from '../players/api.js';
-import { useKnownLists } from '../players/knownPeopleApi.js';
 
 const AFTER_FIRST_PAINT_MS = 3000;
 
 /**
- * Draws nothing. While there is a signal, it saves the people you know and any name in `games` that
- * the device lacks, so that you can log and approve games at a court with none.
+ * Draws nothing. While there is a signal, it saves any name in `games` that the device lacks,
+ * so that you can log and approve games at a court with none.
  */
 export function OfflineRoster({ games }) {
   const [isDue, setIsDue] = useState(false);
@@ -20,7 +19,6 @@ export function OfflineRoster({ games }) {
 }
 
 function Roster({ playerIds }) {
-  useKnownLists();
   useQueries({ queries: playerIds.map((id) => ({ ...playerQuery(id), staleTime: Infinity })) });
   return null;
 }
