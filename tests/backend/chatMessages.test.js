@@ -97,16 +97,25 @@ test('any member renames a group for everyone', async () => {
   await expect(rename(ana, 'x'.repeat(MAX_LENGTH.label + 1))).rejects.toMatchObject(
     refusal('invalid-argument', 'over-limit', { limit: MAX_LENGTH.label }),
   );
-  await expect(
-    ana.call('renameGroup', { conversationId: await openDirect(ana, ben), name: 'Us' }),
-  ).rejects.toMatchObject(refusal('failed-precondition', 'not-a-group'));
+});
+
+test('a direct conversation is no group, to its pair and to anyone else', async () => {
+  const input = { conversationId: await openDirect(ana, ben), name: 'Us' };
+  for (const [player, name] of [
+    [ana, 'renameGroup'],
+    [cy, 'leaveGroup'],
+  ]) {
+    await expect(player.call(name, input)).rejects.toMatchObject(
+      refusal('failed-precondition', 'not-a-group'),
+    );
+  }
 });
 
 test('a player who leaves can neither read nor write, and a group goes with its last member', async () => {
   const conversationId = await startGroup(ana, [ben]);
   const leave = (player) => player.call('leaveGroup', { conversationId });
   const redeliver = await say(ana, conversationId, 'Good run');
-  for (const player of [ana, ana, cy]) await leave(player);
+  for (const player of [ana, ana]) await leave(player);
   await redeliver();
 
   expect(await entryOf(ana, conversationId)).toBeNull();
