@@ -15,9 +15,11 @@ export const overLimit = refusal('resource-exhausted');
 export const busy = refusal('unavailable');
 
 const KINDS = { invalid, denied, notFound, notNow, busy };
+const { ABORTED, DEADLINE_EXCEEDED, RESOURCE_EXHAUSTED, UNAVAILABLE } = GrpcStatus;
+const PASSING_TROUBLE = [ABORTED, DEADLINE_EXCEEDED, RESOURCE_EXHAUSTED, UNAVAILABLE];
 
-/** The refusal for a broken rule of the domain or a contended transaction. Any other error stays. */
+/** The refusal for a broken rule of the domain or a database under strain. Any other error stays. */
 export function asRefusal(error) {
   if (error instanceof Refusal) return KINDS[error.kind](error.reason, error.details);
-  return error.code === GrpcStatus.ABORTED ? busy('busy') : error;
+  return PASSING_TROUBLE.includes(error.code) ? busy('busy') : error;
 }
