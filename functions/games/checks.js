@@ -5,17 +5,22 @@ import { collection } from '../lib/firestore.js';
 import { blockRef, playerRef } from '../players/refs.js';
 import { readVersions } from './versions.js';
 
+const countOf = async (query) => (await query.count().get()).data().count;
+
 // The past can't change, so this takes no lock. The count includes the game itself, and any that
 // were written in the same instant.
-async function isOverDailyLimit({ submittedBy, createdAt }) {
-  const logged = await collection('games')
+async function isOverDailyLimit({ submittedBy, createdAt, tournamentMatchId }) {
+  const lastDay = collection('games')
     .where('submittedBy', '==', submittedBy)
     .where('createdAt', '>', new Date(createdAt - DAY))
-    .where('createdAt', '<', new Date(createdAt + 1))
-    .limit(DAILY_LIMIT.games + 1)
-    .count()
-    .get();
-  return logged.data().count > DAILY_LIMIT.games;
+    .where('createdAt', '<', new Date(createdAt + 1));
+  const exceeds = async (most) => (await countOf(lastDay.limit(most + 1))) > most;
+  if (tournamentMatchId || !(await exceeds(DAILY_LIMIT.games))) return false;
+
+  // A host's results carry the captain's id, and must not use up the captain's day. Ordering by a
+  // field leaves out the games without it.
+  const hosted = await countOf(lastDay.orderBy('createdAt').orderBy('tournamentMatchId'));
+  return exceeds(DAILY_LIMIT.games + hosted);
 }
 
 async function findLineupFlaw(reader, game) {

@@ -85,8 +85,9 @@ test('one sweep expires a backlog of more than a page', async () => {
   expect(games.filter(({ status }) => status !== 'Expired')).toEqual([]);
 });
 
-test('the daily limit counts the 24 hours before each game', async () => {
+test('the daily limit counts what a player logged in the 24 hours before each game', async () => {
   await loggedAgo(26.1);
+  await plantGame([ana], [ben], { createdAt: hoursAgo(3), tournamentMatchId: randomUUID() });
   await manyLoggedAgo(DAILY_LIMIT.games - 1, 24.5);
   const [last, extra, nextDay] = [await loggedAgo(2), await loggedAgo(1), await loggedAgo(0)];
 
