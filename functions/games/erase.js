@@ -6,6 +6,7 @@ import { modeRatingRef } from '../players/refs.js';
 import { ownedBy, pairsOf } from '../stats/refs.js';
 import { invalidated } from './outcomes.js';
 import { closeIfPending } from './settle.js';
+import { eraseStars } from './sportsmanship.js';
 
 async function cancelPendingGames(playerId) {
   for (const team of ['teamA', 'teamB']) {
@@ -33,7 +34,5 @@ export async function eraseGames(playerId) {
   await deleteAll(ownedBy(playerId, 'ratingChanges'));
   await deleteAll(ownedBy(playerId, 'ratingHistory'));
   await deleteAll(pairsOf(playerId));
-  for (const role of ['raterId', 'rateeId']) {
-    await deleteAll(collection('sportsmanshipRatings').where(role, '==', playerId));
-  }
+  await eraseStars(playerId);
 }

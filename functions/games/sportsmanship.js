@@ -1,7 +1,11 @@
-import { collection, transact } from '../lib/firestore.js';
+import { collection, deleteAll, pagesOf, transact } from '../lib/firestore.js';
 import { whenCreated } from '../lib/triggers.js';
 import { playerRef } from '../players/refs.js';
 import { gameRef } from './refs.js';
+
+const RATINGS_AT_ONCE = 25;
+
+const ratingsWith = (field, id) => collection('sportsmanshipRatings').where(field, '==', id);
 
 function averageWith({ sportsmanshipAvg, sportsmanshipCount }, stars, step) {
   // Stars are whole, so rounding recovers their exact sum.
@@ -28,8 +32,24 @@ const countStars = (ratingRef) =>
   });
 
 export async function recountStars(gameId) {
-  const { docs } = await collection('sportsmanshipRatings').where('gameId', '==', gameId).get();
+  const { docs } = await ratingsWith('gameId', gameId).get();
   for (const { ref } of docs) await countStars(ref);
+}
+
+const forgetRater = (ratingRef) =>
+  transact(async (transaction) => {
+    const { raterId, ...unsigned } = (await transaction.get(ratingRef)).data() ?? {};
+    if (!raterId) return;
+    transaction.delete(ratingRef);
+    transaction.create(ratingRef.parent.doc(), unsigned);
+  });
+
+/** Stars that the player gave stay, unsigned, so that taking their game back still removes them. */
+export async function eraseStars(playerId) {
+  await deleteAll(ratingsWith('rateeId', playerId));
+  for await (const page of pagesOf(ratingsWith('raterId', playerId), RATINGS_AT_ONCE)) {
+    await Promise.all(page.map(({ ref }) => forgetRater(ref)));
+  }
 }
 
 export const onSportsmanshipRated = whenCreated('sportsmanshipRatings/{ratingId}', ({ data }) =>

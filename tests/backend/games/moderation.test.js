@@ -124,7 +124,9 @@ test('a deleted player leaves only an id, and no later ruling brings them back',
   expect((await storedGame(pending)).status).toBe('Cancelled');
   expect(await storedGame(disputed)).not.toHaveProperty('disputeReason');
 
+  await expectStars(ana, 4, 1);
   await moderate(verified, { status: 'Cancelled' });
+  await expectStars(ana, 0, 0);
   await moderate(disputed, { status: 'Verified' });
   const leftovers = [
     ...['modeRatings', 'ratingChanges', 'ratingHistory'].map((path) => ownedBy(ben.playerId, path)),
