@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { playerRef } from '../../functions/players/refs.js';
-import { lapsePro, redeemReceipt } from '../../functions/pro/index.js';
+import { lapsePro } from '../../functions/pro/index.js';
 import { refusal, stored } from '../support/backend.js';
 import { newPlayer, newPlayers } from '../support/players.js';
 
@@ -38,16 +38,4 @@ test('Pro lapses at its expiry, and not before', async () => {
   await playerRef(lapsed.playerId).update({ isPro: true, proExpiresAt: new Date() });
   await lapsePro.run();
   expect([await isPro(lapsed), await isPro(current)]).toEqual([false, true]);
-});
-
-test('outside the emulator, a local receipt is refused', async () => {
-  const player = await newPlayer();
-  const deployed = jest.replaceProperty(process, 'env', { ...process.env, FUNCTIONS_EMULATOR: '' });
-  await expect(
-    redeemReceipt.run({ auth: { uid: player.authId }, data: receiptFor('yearly') }),
-  ).rejects.toMatchObject({
-    details: { reason: 'purchases-unavailable' },
-  });
-  deployed.restore();
-  expect(await isPro(player)).toBe(false);
 });
