@@ -7,6 +7,10 @@ import { commit, hostedBy } from './records.js';
 const payoutsOf = (playerId, status) =>
   collection('payouts').where('playerId', '==', playerId).where('status', '==', status);
 
+// A refund that bounces comes back to the Wallet, which must still be there.
+const pendingPaymentsOf = (playerId) =>
+  collection('payments').where('playerId', '==', playerId).where('status', '==', 'Pending');
+
 const enteredBy = (playerId) =>
   collection('tournaments')
     .where('playerIds', 'array-contains', playerId)
@@ -25,6 +29,7 @@ export async function requireSettled(transaction, playerId, { forfeitPrizes }) {
     ['entered-in-tournament', enteredBy(playerId)],
     ['entered-in-tournament', unpaidEntriesOf(playerId)],
     ['payout-processing', payoutsOf(playerId, 'Processing')],
+    ['payout-processing', pendingPaymentsOf(playerId)],
     ...(forfeitPrizes ? [] : [['prizes-available', payoutsOf(playerId, 'Available')]]),
   ];
   for (const [reason, query] of obstacles) {
