@@ -1,6 +1,7 @@
 import { MAX_HOSTED } from '../../functions/domain/tournaments.js';
 import { auth } from '../../functions/lib/admin.js';
 import { accountRef } from '../../functions/players/refs.js';
+import { ACTIONS } from '../../functions/portal/actions.js';
 import { colors, glow, radius, size, space } from '../../src/theme/tokens.js';
 import { stored } from '../support/backend.js';
 import { newPlayer, newUser, uniqueName } from '../support/players.js';
@@ -71,6 +72,10 @@ const formFor = (route) =>
   route === 'create'
     ? tournamentForm({ entryFee: '25' })
     : { tournamentId: cup.tournamentId, ...FORMS[route] };
+
+test('every form of the portal is tried here', () => {
+  expect(['create', ...Object.keys(FORMS)]).toEqual(Object.keys(ACTIONS));
+});
 
 describe.each(['create', ...Object.keys(FORMS)])('%s', (route) => {
   test('refuses whoever is signed out or deleted', async () => {
@@ -151,6 +156,7 @@ test.each([
   [{ entryFee: '0.99' }, 'A fee is from $1.00 to $1,000.00.'],
   [{ entryFee: '1000.01' }, 'A fee is from $1.00 to $1,000.00.'],
   [{ name: 'x'.repeat(61) }, 'Name is past the limit of 60.'],
+  [{ courtName: 'x'.repeat(61) }, 'Court is past the limit of 60.'],
   [{ courtName: '  ' }, "Court is missing or isn't valid."],
   [{ maxTeams: '6' }, "Most teams is missing or isn't valid."],
   [{ startsAt: 0 }, 'Choose a start time between now and two years from now.'],
