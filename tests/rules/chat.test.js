@@ -43,13 +43,14 @@ for (const [path, { type }] of Object.entries(conversations)) {
 describeAccess('inbox', {
   path: ENTRY,
   data: entry,
-  change: { wallpaper: 'net', readAt: 50, status: 'read' },
+  change: { wallpaper: 'net', readAt: 50, clearedAt: 1, status: 'read' },
   allow: { get: ['owner'], list: ['owner'], update: ['owner'] },
   serverOnly: {
     playerId: OTHER,
     type: 'group',
     name: 'Mine now',
     memberIds: [OWNER],
+    formerMemberIds: [THIRD],
     lastMessage: { text: 'Made up' },
     lastMessageAt: 1,
   },

@@ -21,6 +21,9 @@ const PLAYER_IDS = { owner: OWNER, other: OTHER, third: THIRD };
 const ACTORS = ['owner', 'other', 'noProfile', 'signedOut'];
 export const PLAYERS = ['owner', 'other'];
 
+/** Every row described so far, with the fields that its owner may write and those they may not. */
+export const rows = [];
+
 let environment;
 let clients;
 
@@ -87,6 +90,12 @@ export function describeAccess(
   { path, data, given, change = data, filters = [], allow = {}, serverOnly = {} },
 ) {
   const parent = path.slice(0, path.lastIndexOf('/'));
+  rows.push({
+    collection: parent.split('/').at(-1),
+    ownerFields: Object.keys({ ...(allow.create && data), ...(allow.update && change) }),
+    serverFields: Object.keys(serverOnly),
+  });
+
   const operations = {
     get: (db) => getDoc(doc(db, path)),
     list: (db) => getDocs(query(collection(db, parent), ...filters)),

@@ -46,6 +46,7 @@ describeAccess('players', {
     isPro: true,
     proExpiresAt: new Date(),
     roles: ['host'],
+    ratings: { '1v1': 2000 },
     followerCount: 9,
     followingCount: 9,
     sportsmanshipAvg: 5,
