@@ -7,6 +7,9 @@ import { exitWith, requireFreePort } from './lib/preflight.js';
 import { run } from './lib/run.js';
 import { buildWeb, serveWeb } from './lib/web.js';
 
+const CENSUS_LAST = '--testSequencer=./tests/support/CensusLast.js';
+const SHORT_SOAK = ['--players', '12', '--operations', '50'];
+
 const [onlyLayer, ...args] = process.argv.slice(2);
 const stack = testStack();
 
@@ -31,7 +34,8 @@ const layers = {
   unit: () => jest(['unit']),
   components: () => jest(['ios', 'android']),
   rules: () => withEmulators(() => jest(['rules'], '--runInBand')),
-  backend: () => withEmulators(() => jest(['backend'], '--runInBand')),
+  backend: () => withEmulators(() => jest(['backend'], '--runInBand', CENSUS_LAST)),
+  soak: () => run(['node', 'scripts/soak/run.js', ...SHORT_SOAK, ...args]),
   e2e: playwright,
 };
 
