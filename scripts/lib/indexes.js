@@ -17,9 +17,21 @@ const describe = ({ collectionGroup, queryScope, fields }) =>
     ...fields.map((field) => `${field.fieldPath} ${field.order ?? field.arrayConfig}`),
   ].join();
 
-/** Which of the indexes in the emulator's usage `reports` the `declared` ones leave out. */
-export function missingIndexes(reports, declared) {
-  const known = new Set(declared.map(describe));
+// A deploy refuses a composite index of one field. Those are declared as field overrides.
+const deployable = ({ indexes = [], fieldOverrides = [] }) => [
+  ...indexes.filter(({ fields }) => fields.length > 1),
+  ...fieldOverrides.flatMap(({ collectionGroup, fieldPath, indexes: ofField }) =>
+    ofField.map(({ queryScope, ...kind }) => ({
+      collectionGroup,
+      queryScope,
+      fields: [{ fieldPath, ...kind }],
+    })),
+  ),
+];
+
+/** Which of the indexes in the emulator's usage `reports` an index file leaves out. */
+export function missingIndexes(reports, indexFile) {
+  const known = new Set(deployable(indexFile).map(describe));
   return reports
     .map(({ index: { name, queryScope, fields } }) => ({
       collectionGroup: name.match(/collectionGroups\/([^/]+)/)[1],
@@ -37,7 +49,7 @@ export async function checkIndexes({ env }) {
   );
   if (!reply.ok) throw new Error(`The emulator gave no index report: ${await reply.text()}`);
   const { reports = [] } = await reply.json();
-  const missing = missingIndexes(reports, JSON.parse(readFileSync(INDEX_FILE, 'utf8')).indexes);
+  const missing = missingIndexes(reports, JSON.parse(readFileSync(INDEX_FILE, 'utf8')));
   for (const index of missing) console.error(`Add to ${INDEX_FILE}: ${JSON.stringify(index)}`);
   return missing.length === 0;
 }
