@@ -1,5 +1,6 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { and, limit, or, orderBy, where } from 'firebase/firestore';
+import { usePagedQuery } from '../../hooks/usePagedQuery.js';
 import { call } from '../../lib/call.js';
 import { isTransient } from '../../lib/errors.js';
 import { liveDoc, liveList, pagedList } from '../../lib/firestore.js';
@@ -31,7 +32,7 @@ export const useMyGames = (list) =>
 export function useGameHistory({ playerId, mode, statuses }) {
   const inMode = mode ? [where('mode', '==', mode)] : [];
   const filter = and(onEitherTeam(playerId), withStatus(...statuses), ...inMode);
-  return useInfiniteQuery({
+  return usePagedQuery({
     queryKey: ['games', 'history', playerId, mode, statuses],
     staleTime: 0,
     ...pagedList(['games'], LIST_LENGTH.history, filter, newestBy('playedAt')),

@@ -1,5 +1,6 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { limit, orderBy, serverTimestamp, where } from 'firebase/firestore';
+import { usePagedQuery } from '../../hooks/usePagedQuery.js';
 import { reasonOf, refusal } from '../../lib/errors.js';
 import { createOnce, pagedList, readDoc, readList, removeDoc } from '../../lib/firestore.js';
 import { queryClient } from '../../lib/queryClient.js';
@@ -20,7 +21,7 @@ const newestBy = (ownerId) => [
 ];
 
 export const useHighlights = (ownerId) =>
-  useInfiniteQuery({
+  usePagedQuery({
     queryKey: ['highlights', 'feed', ownerId],
     ...pagedList(['highlights'], PAGE_SIZE, ...newestBy(ownerId)),
   });

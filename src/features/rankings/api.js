@@ -1,10 +1,11 @@
 import { MODES } from '@basketball/functions/domain/modes.js';
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useEffect, useLayoutEffect } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { usePagedQuery } from '../../hooks/usePagedQuery.js';
 import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn.js';
 import { accountStore } from '../../lib/accountStore.js';
 import { call } from '../../lib/call.js';
-import { keptOnDevice, queryClient } from '../../lib/queryClient.js';
+import { keptOnDevice } from '../../lib/queryClient.js';
 import { useMe } from '../players/api.js';
 import { locateViewer } from '../players/locateViewer.js';
 import { joinPages } from './pages.js';
@@ -14,7 +15,6 @@ const alwaysChecked = { ...keptOnDevice, staleTime: 0 };
 
 export const useFilters = accountStore('rankingFilters', { mode: MODES[0], scope: 'local' });
 
-const boardKey = (mode, scope) => ['directory', 'board', mode, scope];
 const centreOf = (scope) => (scope === 'local' ? locateViewer() : null);
 
 async function fetchPage(filters, previous) {
@@ -24,18 +24,10 @@ async function fetchPage(filters, previous) {
   return { ...page, centre, readAt: Date.now() };
 }
 
-/** A refresh reads every cached page again, and a board that has just opened shows only its first. */
-const dropLaterPages = (queryKey) =>
-  queryClient.setQueryData(
-    queryKey,
-    (board) => board && { pages: board.pages.slice(0, 1), pageParams: [null] },
-  );
-
 /** An infinite query of `{ rows, me, region, centre, readAt }`. */
 export function useBoard({ mode, scope }) {
-  useLayoutEffect(() => void dropLaterPages(boardKey(mode, scope)), [mode, scope]);
-  const board = useInfiniteQuery({
-    queryKey: boardKey(mode, scope),
+  const board = usePagedQuery({
+    queryKey: ['directory', 'board', mode, scope],
     queryFn: ({ pageParam }) => fetchPage({ mode, scope }, pageParam),
     initialPageParam: null,
     getNextPageParam: ({ centre, nextCursor }) => nextCursor && { centre, cursor: nextCursor },

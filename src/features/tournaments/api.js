@@ -1,7 +1,8 @@
 import { BRACKET_SIZES, ENTRY_TYPES } from '@basketball/functions/domain/tournaments.js';
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { limit, orderBy, where } from 'firebase/firestore';
 import { Linking } from 'react-native';
+import { usePagedQuery } from '../../hooks/usePagedQuery.js';
 import { call } from '../../lib/call.js';
 import { refusal } from '../../lib/errors.js';
 import { auth, functionsUrl } from '../../lib/firebase.js';
@@ -18,7 +19,7 @@ const MOST_MATCHES_IN_A_ROUND = Math.max(...BRACKET_SIZES) / 2;
 /** `shelf` is a status, or `mine` for those that you are in. `entryType` may be `all`. */
 export function useTournaments({ shelf, entryType }) {
   const myId = useMyId();
-  return useInfiniteQuery({
+  return usePagedQuery({
     queryKey: ['tournaments', shelf, entryType],
     staleTime: 0,
     ...pagedList(

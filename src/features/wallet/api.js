@@ -1,6 +1,7 @@
 import { chargeIdOf } from '@basketball/functions/domain/payments.js';
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { limit, orderBy, where } from 'firebase/firestore';
+import { usePagedQuery } from '../../hooks/usePagedQuery.js';
 import { call } from '../../lib/call.js';
 import { liveDoc, liveList, pagedList } from '../../lib/firestore.js';
 import { keptOnDevice } from '../../lib/queryClient.js';
@@ -15,11 +16,11 @@ export const usePayouts = (count) =>
     queryKey: ['payouts', count],
     placeholderData: keepPreviousData,
     ...liveList(['payouts'], ...useMineNewestFirst(), limit(count)),
-    ...keptOnDevice,
+    ...(count === PAGE_SIZE && keptOnDevice),
   });
 
 export const usePayments = () =>
-  useInfiniteQuery({
+  usePagedQuery({
     queryKey: ['payments'],
     staleTime: 0,
     ...pagedList(['payments'], PAGE_SIZE, ...useMineNewestFirst()),
