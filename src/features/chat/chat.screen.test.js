@@ -1,6 +1,7 @@
 import { MAX_LENGTH } from '@basketball/functions/domain/limits.js';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { aPlayer, renderScreen } from '../../../tests/support/renderScreen.js';
+import { useKnownStore } from '../players/knownPeople.js';
 import { ConversationScreen } from './ConversationScreen.js';
 import { InboxScreen } from './InboxScreen.js';
 
@@ -16,6 +17,7 @@ const crew = {
 };
 const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
 const type = (text) => fireEvent.changeText(screen.getByLabelText('Message'), text);
+const block = (id) => act(async () => useKnownStore.setState({ lists: { blocked: { [id]: {} } } }));
 
 test('the inbox shows who wrote last, and what is unread', async () => {
   const erased = { id: 'cy_me', status: 'read', lastMessage: { text: null }, lastMessageAt: 1 };
@@ -35,11 +37,8 @@ test('the inbox shows who wrote last, and what is unread', async () => {
 });
 
 test("a group's preview doesn't quote a player whom you have since blocked", async () => {
-  const cached = [
-    [['inbox'], [crew]],
-    [['blocked', 'among', ['ben']], ['ben']],
-  ];
-  await renderScreen(InboxScreen, { players, cached });
+  await renderScreen(InboxScreen, { players, cached: [[['inbox'], [crew]]] });
+  await block('ben');
   expect(screen.getByText('Message from a player you blocked')).toBeOnTheScreen();
 });
 
@@ -69,13 +68,14 @@ test("a group opens from the device's cache, without what a blocked member wrote
     params: { conversationId: 'crew' },
     cached: [
       [['inbox'], [crew]],
-      [['blocked', 'among', [...crew.memberIds].sort()], ['cy']],
       [
         ['messages', 'crew', 1],
         [lastMessage, { id: 'rude', senderId: 'cy', text: 'Air ball', createdAt: 4 }],
       ],
     ],
   });
+  expect(screen.queryByText('Air ball')).toBeNull();
+  await block('cy');
   expect(screen.getByLabelText('Ben Ito: Court 2')).toBeOnTheScreen();
   expect(screen.queryByText('Air ball')).toBeNull();
   press('Conversation options');

@@ -1,17 +1,15 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { limit, where } from 'firebase/firestore';
-import { pagedList, readList } from '../../lib/firestore.js';
-import { keptOnDevice, queryClient } from '../../lib/queryClient.js';
+import { where } from 'firebase/firestore';
+import { usePagedQuery } from '../../hooks/usePagedQuery.js';
+import { pagedList } from '../../lib/firestore.js';
+import { queryClient } from '../../lib/queryClient.js';
 import { myId } from '../../lib/session.js';
-import { forgetPerson, rememberPeople } from './knownPeople.js';
+import { forgetPerson, rememberPeople, useKnownStore } from './knownPeople.js';
+import { useKnownLists } from './knownPeopleApi.js';
 import { useTie } from './tiesApi.js';
 
 const BLOCK = { path: 'blocks', from: 'blockerId', to: 'blockedId' };
-const PAGE_SIZE = 15;
-// The most values that Firestore takes in one `in` filter.
-const IDS_PER_QUERY = 30;
-
-const areMine = () => where('blockerId', '==', myId());
+// Enough to overfill a screen, or the second page would load with the first.
+const PAGE_SIZE = 18;
 
 export function useBlock(playerId) {
   const { isTied, setTied, isSaving } = useTie(BLOCK, playerId, (isBlocked) => {
@@ -23,25 +21,14 @@ export function useBlock(playerId) {
 }
 
 export const useBlockedPlayers = () =>
-  useInfiniteQuery({
+  usePagedQuery({
     queryKey: ['blocked', 'all'],
-    ...pagedList([BLOCK.path], PAGE_SIZE, areMine()),
+    ...pagedList([BLOCK.path], PAGE_SIZE, where('blockerId', '==', myId())),
   });
 
-async function readBlockedAmong(playerIds) {
-  if (playerIds.length === 0) return [];
-  const some = playerIds.slice(0, IDS_PER_QUERY);
-  const [blocks, others] = await Promise.all([
-    readList([BLOCK.path], areMine(), where('blockedId', 'in', some), limit(some.length)),
-    readBlockedAmong(playerIds.slice(IDS_PER_QUERY)),
-  ]);
-  return [...blocks.map(({ blockedId }) => blockedId), ...others];
+/** A query of those `playerIds` that you have blocked. The device's own list answers it. */
+export function useBlockedAmong(playerIds) {
+  const blocked = useKnownStore(({ lists }) => lists.blocked);
+  const data = blocked && playerIds.filter((playerId) => playerId in blocked);
+  return { ...useKnownLists(), data };
 }
-
-/** A query of those `playerIds` that you have blocked. */
-export const useBlockedAmong = (playerIds) =>
-  useQuery({
-    queryKey: ['blocked', 'among', [...playerIds].sort()],
-    queryFn: () => readBlockedAmong(playerIds),
-    ...keptOnDevice,
-  });

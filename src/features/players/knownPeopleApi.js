@@ -18,7 +18,8 @@ export function KnownPeopleSync() {
   const { data } = useKnownLists();
   useEffect(() => {
     if (!data) return;
-    const lists = Object.fromEntries(data.map(({ kind, people }) => [kind, people]));
+    const peopleIn = (kind) => data.find((list) => list.kind === kind)?.people ?? {};
+    const lists = Object.fromEntries(KNOWN_LISTS.map((kind) => [kind, peopleIn(kind)]));
     useKnownStore.setState({ lists });
   }, [data]);
   return null;
