@@ -31,7 +31,8 @@ export async function deleteAccount({ me, password, forfeitPrizes }) {
   await confirmPassword(password);
   const mediaUrls = [me.photoUrl, ...(await listMyMediaUrls())].filter(Boolean);
   await call('deleteAccount', { forfeitPrizes }, { timeout: DELETION_TIMEOUT_MS });
-  await Promise.all(mediaUrls.map(MediaStore.remove));
+  // The account is gone by now, so a file that stays must not keep the device signed in.
+  await Promise.allSettled(mediaUrls.map(MediaStore.remove));
   await signOut();
   await eraseAccountStorage(me.id);
 }
