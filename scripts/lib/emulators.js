@@ -1,11 +1,14 @@
-import { createWriteStream, mkdirSync, rmSync, writeFileSync } from 'node:fs';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdirSync, openSync, readFileSync, rmSync, watch, writeFileSync } from 'node:fs';
 import { resolve } from 'node:path';
-import { execa } from 'execa';
+import { PassThrough } from 'node:stream';
 import which from 'which';
 import { PROJECT_ID, quietEnv } from './localStack.js';
 import { exitWith, requireFreePort, requireJava } from './preflight.js';
 
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
+const START = ['emulators:start', '--only', 'auth,firestore,functions', '--project', PROJECT_ID];
 
 const firebaseCli = () =>
   which.sync('firebase', { nothrow: true })
@@ -16,6 +19,13 @@ const portsOf = ({ emulators }) =>
   Object.values(emulators).flatMap(({ port, websocketPort }) =>
     [port, websocketPort].filter(Boolean),
   );
+
+/** A stream of the text that a file gains. */
+function follow(file) {
+  const [stream, descriptor] = [new PassThrough({ encoding: 'utf8' }), openSync(file)];
+  watch(file, () => stream.write(readFileSync(descriptor, 'utf8'))).unref();
+  return stream;
+}
 
 /**
  * Starts Auth, Firestore and Functions, and resolves once they answer. They end with `stop`, or with
@@ -31,22 +41,24 @@ export async function startEmulators(stack, { flags = [], beforeStop } = {}) {
   writeFileSync(configFile, JSON.stringify(stack.config));
   mkdirSync(stack.directory, { recursive: true });
 
-  const cli = execa({
-    all: true,
-    buffer: false,
-    reject: false,
+  const log = openSync(logFile, 'w');
+  const output = follow(logFile);
+  const [command, ...args] = [...firebaseCli(), ...START, '--config', configFile, ...flags];
+  const cli = spawn(command, args, {
     // A second Ctrl-C would make the CLI abandon Java, so only we signal it, once.
     detached: true,
-    stdin: 'ignore',
+    // So would a pipe that closes when this process ends.
+    stdio: ['ignore', log, log],
     env: {
+      ...process.env,
       ...quietEnv,
       VSCODE_WEBHOOK_PORT: String(stack.ports.hub),
       FUNCTIONS_DISCOVERY_TIMEOUT: '60',
       // Each concurrent call gets a Node process of its own.
       FUNCTIONS_EMULATOR_PARALLEL: '5',
     },
-  })`${firebaseCli()} emulators:start --only auth,firestore,functions --project ${PROJECT_ID} --config ${configFile} ${flags}`;
-  cli.all.pipe(createWriteStream(logFile));
+  });
+  const ended = once(cli, 'exit');
 
   let isReady = false;
   let stopping;
@@ -57,23 +69,23 @@ export async function startEmulators(stack, { flags = [], beforeStop } = {}) {
   const shutDown = async () => {
     if (isReady) await beforeStop?.();
     interrupt();
-    await cli;
+    await ended;
   };
   const stop = () => (stopping ??= shutDown());
 
   process.on('exit', interrupt);
   for (const signal of STOP_SIGNALS) process.on(signal, () => stop().then(() => process.exit(130)));
-  cli.then(() => stopping ?? exitWith(`The emulators stopped. See ${resolve(logFile)}.`));
+  ended.then(() => stopping ?? exitWith(`The emulators stopped. See ${resolve(logFile)}.`));
 
   await new Promise((ready) => {
-    cli.all.on('data', (output) => {
-      if (output.includes('All emulators ready')) ready();
+    output.on('data', (text) => {
+      if (text.includes('All emulators ready')) ready();
       // The CLI would carry on, and answer every call with a 404.
-      if (!isReady && output.includes('Failed to load function definition')) {
+      if (!isReady && text.includes('Failed to load function definition')) {
         exitWith(`The functions did not load. See ${resolve(logFile)}.`);
       }
     });
   });
   isReady = true;
-  return { stop, pid: cli.pid, output: cli.all };
+  return { stop, pid: cli.pid, output };
 }
