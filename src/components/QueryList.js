@@ -37,4 +37,7 @@ export function QueryList({
   );
 }
 
-const styles = StyleSheet.create({ content: { padding: space.lg, paddingTop: space.sm } });
+const styles = StyleSheet.create({
+  // A browser would hold the list's end in view as rows arrive, and so load every page there is.
+  content: { padding: space.lg, paddingTop: space.sm, overflowAnchor: 'none' },
+});
