@@ -5,6 +5,7 @@ import { NotificationBanner } from '../src/features/notifications/NotificationBa
 import { KnownPeopleSync } from '../src/features/players/knownPeopleApi.js';
 import { useIsMotionWanted } from '../src/hooks/useIsMotionWanted.js';
 import { navigationTheme } from '../src/theme/libraryThemes.js';
+import { keepStackOrder } from './keepStackOrder.js';
 import { linking, startingState } from './linking.js';
 import { screens } from './routes.js';
 import { Tabs } from './Tabs.js';
@@ -24,7 +25,10 @@ export function AppNavigator() {
       initialState={startingState()}
       documentTitle={{ formatter: () => t('appName') }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+      <Stack.Navigator
+        UNSTABLE_router={keepStackOrder}
+        screenOptions={{ headerShown: false, animation }}
+      >
         <Stack.Screen name="Tabs" component={Tabs} />
         {Object.entries(screens).map(([name, { screen, path }]) => (
           <Stack.Screen
