@@ -1,10 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { CommonActions, StackRouter } from '@react-navigation/native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 import { HomeScreen } from '../src/features/home/HomeScreen.js';
 import { EditProfileScreen } from '../src/features/profile/EditProfileScreen.js';
 import { ProfileScreen } from '../src/features/profile/ProfileScreen.js';
 import { BlockedPlayersScreen } from '../src/features/settings/BlockedPlayersScreen.js';
 import { SettingsScreen } from '../src/features/settings/SettingsScreen.js';
+import { showToast } from '../src/lib/toast.js';
 import { ME, aPlayer, renderScreen } from '../tests/support/renderScreen.js';
+import { keepStackOrder } from './keepStackOrder.js';
 
 const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
 
@@ -65,4 +69,36 @@ test('an empty block list says how to block', async () => {
     cached: [[['blocked', 'all'], { pages: [{ rows: [] }], pageParams: [null] }]],
   });
   expect(screen.getByText('You can block a player from their profile.')).toBeOnTheScreen();
+});
+
+test('a toast shows once, over an open sheet, and outlasts it', async () => {
+  await renderScreen(SettingsScreen);
+  press('Delete account');
+  await act(async () => showToast('Noted'));
+  expect(screen.getAllByText('Noted')).toHaveLength(1);
+  expect(within(screen.UNSAFE_getByType(Modal)).getByText('Noted')).toBeOnTheScreen();
+  await act(async () => press('Close'));
+  expect(screen.getByText('Noted')).toBeOnTheScreen();
+});
+
+test('a screen that is already open is gone back to, and another player is a new screen', () => {
+  const router = StackRouter({});
+  const options = {
+    routeNames: ['Tabs', 'Profile'],
+    routeParamList: {},
+    routeGetIdList: { Profile: ({ params }) => params.playerId },
+  };
+  const open = (state, playerId) =>
+    keepStackOrder(router).getStateForAction(
+      state,
+      CommonActions.navigate('Profile', { playerId }),
+      options,
+    );
+  const stackAfter = (...playerIds) =>
+    playerIds
+      .reduce(open, router.getInitialState(options))
+      .routes.map(({ name, params }) => params?.playerId ?? name);
+
+  expect(stackAfter('dre', 'dee')).toEqual(['Tabs', 'dre', 'dee']);
+  expect(stackAfter('dre', 'dee', 'dre')).toEqual(['Tabs', 'dre']);
 });

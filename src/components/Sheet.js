@@ -1,11 +1,23 @@
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsMotionWanted } from '../hooks/useIsMotionWanted.js';
 import { colors, radius, size, space } from '../theme/tokens.js';
 import { IconButton } from './Button.js';
 import { Inline } from './Stack.js';
 import { Text } from './Text.js';
+import { Toast } from './Toast.js';
+
+// iOS never shows a modal that opens while another is fading out, as a menu's second sheet does.
+const CAN_FADE = Platform.OS !== 'ios';
 
 /**
  * A panel over the screen, open for as long as it is rendered. A sheet that holds its own list
@@ -14,7 +26,7 @@ import { Text } from './Text.js';
 export function Sheet({ title, onClose, scroll = true, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const animation = useIsMotionWanted() ? 'fade' : 'none';
+  const animation = useIsMotionWanted() && CAN_FADE ? 'fade' : 'none';
 
   return (
     <Modal
@@ -45,6 +57,7 @@ export function Sheet({ title, onClose, scroll = true, children }) {
           )}
         </View>
       </KeyboardAvoidingView>
+      <Toast />
     </Modal>
   );
 }
