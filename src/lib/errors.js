@@ -26,6 +26,9 @@ export const reasonOf = (error) => error.details?.reason ?? String(error.code).s
 /** Whether the same request could succeed later. */
 export const isTransient = (error) => UNREACHABLE.includes(reasonOf(error));
 
+/** Whether the rules turned down a read or a write. */
+export const isDenied = (error) => reasonOf(error) === 'permission-denied';
+
 /** The sentence for an error: the first `refusals.<reason>` in any namespace. */
 export function describeError(error) {
   const fallback = isTransient(error) ? 'refusals.unreachable' : 'refusals.unexpected';

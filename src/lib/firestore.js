@@ -1,17 +1,17 @@
 import {
   Timestamp,
   collection,
-  deleteDoc,
   doc,
   getDocFromServer,
   getDocsFromServer,
   limit,
   onSnapshot,
   query,
+  runTransaction,
   setDoc,
   startAfter,
 } from 'firebase/firestore';
-import { reasonOf } from './errors.js';
+import { isDenied } from './errors.js';
 import { db } from './firebase.js';
 import { live } from './live.js';
 import { request } from './request.js';
@@ -55,7 +55,11 @@ const liveFromServer = (target, read) =>
   );
 
 /** `useQuery` options for a document that stays current. Your own writes show before they land. */
-export const liveDoc = (path) => liveFromServer(() => docAt(path), dataOf);
+export const liveDoc = (path, trim = (data) => data) =>
+  liveFromServer(
+    () => docAt(path),
+    (snapshot) => trim(dataOf(snapshot)),
+  );
 
 /** `useQuery` options for a list that stays current. Your own writes show before they land. */
 export const liveList = (path, ...constraints) =>
@@ -72,20 +76,34 @@ export const pagedList = (path, pageSize, ...constraints) => ({
   },
 });
 
-/** Sets the given fields, and creates the document if need be. */
+/** Sets the given fields. The change shows at once, and can still land after a timeout. */
 export const saveDoc = (path, fields) =>
   request(() => setDoc(docAt(path), fields, { merge: true }));
 
-export const removeDoc = (path) => request(() => deleteDoc(docAt(path)));
-
 /**
- * The outbox's write. It waits for as long as Firestore keeps trying. Create-only rules deny the
- * replay of a write that had already landed, which counts as sent.
+ * Runs `change(transaction, ref)` on one document. Unlike a plain write, a transaction isn't
+ * queued, so one that was shown as failed doesn't land when the signal returns.
  */
-export async function createOnce(path, data) {
-  try {
-    await setDoc(docAt(path), data);
-  } catch (error) {
-    if (reasonOf(error) !== 'permission-denied' || !(await readDoc(path))) throw error;
-  }
-}
+export const changeNow = (path, change, options) =>
+  request(() =>
+    runTransaction(db, async (transaction) => change(transaction, docAt(path)), options),
+  );
+
+// With nothing read there is no conflict to retry.
+const writeNow = (path, write) => changeNow(path, write, { maxAttempts: 1 });
+
+export const saveNow = (path, fields) =>
+  writeNow(path, (transaction, ref) => void transaction.set(ref, fields, { merge: true }));
+
+export const removeDoc = (path) =>
+  writeNow(path, (transaction, ref) => void transaction.delete(ref));
+
+/** Create-only rules deny the replay of a write that had already landed, which counts as sent. */
+const unlessCreated = (path) => async (error) => {
+  if (!isDenied(error) || !(await readDoc(path))) throw error;
+};
+
+export const createNow = (path, data) => saveNow(path, data).catch(unlessCreated(path));
+
+/** The outbox's write. It waits for as long as Firestore keeps trying. */
+export const createOnce = (path, data) => setDoc(docAt(path), data).catch(unlessCreated(path));

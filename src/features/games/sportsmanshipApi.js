@@ -1,7 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { limit, where } from 'firebase/firestore';
-import { createOnce, liveList } from '../../lib/firestore.js';
-import { request } from '../../lib/request.js';
+import { createNow, liveList } from '../../lib/firestore.js';
 import { myId, useMyId } from '../../lib/session.js';
 
 /** The ratings that the signed-in player has given for a game. */
@@ -21,7 +20,7 @@ export function rateOpponents(gameId, chosen) {
   const raterId = myId();
   const rate = ([rateeId, stars]) => {
     const path = ['sportsmanshipRatings', [gameId, raterId, rateeId].join('_')];
-    return createOnce(path, { gameId, raterId, rateeId, stars });
+    return createNow(path, { gameId, raterId, rateeId, stars });
   };
-  return request(() => Promise.all(Object.entries(chosen).map(rate)));
+  return Promise.all(Object.entries(chosen).map(rate));
 }

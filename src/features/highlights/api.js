@@ -1,10 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { limit, orderBy, serverTimestamp, where } from 'firebase/firestore';
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
-import { reasonOf, refusal } from '../../lib/errors.js';
-import { createOnce, pagedList, readDoc, readList, removeDoc } from '../../lib/firestore.js';
+import { isDenied, refusal } from '../../lib/errors.js';
+import { createNow, pagedList, readDoc, readList, removeDoc } from '../../lib/firestore.js';
 import { queryClient } from '../../lib/queryClient.js';
-import { request } from '../../lib/request.js';
 import { myId } from '../../lib/session.js';
 import { MediaStore } from '../../services/MediaStore.js';
 
@@ -32,8 +31,6 @@ export const useLatestHighlights = (ownerId, count) =>
     queryFn: () => readList(['highlights'], ...newestBy(ownerId), limit(count)),
   });
 
-const isDenied = (error) => reasonOf(error) === 'permission-denied';
-
 /** Null for a post that was deleted, or is hidden from you. */
 export const useHighlight = (highlightId) =>
   useQuery({
@@ -46,7 +43,7 @@ export const useHighlight = (highlightId) =>
 
 export async function createHighlight(id, fields) {
   const post = { ...fields, reportCount: 0, hidden: false, createdAt: serverTimestamp() };
-  await request(() => createOnce(['highlights', id], post));
+  await createNow(['highlights', id], post);
   refreshHighlights();
 }
 
@@ -60,7 +57,7 @@ export async function deleteHighlight({ id, mediaUrl }) {
 export function reportHighlight(highlightId, reason) {
   const report = { highlightId, reporterId: myId(), reason, createdAt: serverTimestamp() };
   const path = ['highlightReports', `${highlightId}_${myId()}`];
-  return request(() => createOnce(path, report)).catch((error) => {
+  return createNow(path, report).catch((error) => {
     throw isDenied(error) ? refusal('highlight-gone') : error;
   });
 }

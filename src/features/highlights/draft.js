@@ -5,11 +5,12 @@ import { randomUUID } from 'expo-crypto';
 import i18next from 'i18next';
 import { accountStore } from '../../lib/accountStore.js';
 import { reasonOf } from '../../lib/errors.js';
+import { outboxFor } from '../../lib/outbox.js';
 import { request } from '../../lib/request.js';
 import { myId } from '../../lib/session.js';
 import { showToast } from '../../lib/toast.js';
 import { MediaStore } from '../../services/MediaStore.js';
-import { createHighlight } from './api.js';
+import { createHighlight, deleteHighlight } from './api.js';
 
 const UPLOAD_PATIENCE = 10 * MINUTE;
 const POSTING = { mutationKey: ['postHighlight'] };
@@ -18,10 +19,13 @@ const BLANK = { id: null, file: null, caption: '', mediaUrl: null, failure: null
 /** The post that you are writing. It stays on the device until it is posted or discarded. */
 export const useDraft = accountStore('highlightDraft', BLANK);
 
+// A post whose reply was lost may be up, so it is taken down as soon as there is a signal.
+const abandoned = outboxFor('abandonedHighlight', ({ payload }) => deleteHighlight(payload));
+
 function replaceDraft(fields) {
-  const { mediaUrl } = useDraft.getState();
+  const { id, mediaUrl } = useDraft.getState();
   useDraft.setState({ ...BLANK, ...fields });
-  if (mediaUrl) MediaStore.remove(mediaUrl);
+  if (mediaUrl) abandoned.enqueue({ id, payload: { id, mediaUrl } });
 }
 
 export const setDraftCaption = (caption) => useDraft.setState({ caption, failure: null });

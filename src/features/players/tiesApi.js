@@ -1,9 +1,7 @@
 import { useMutation, useMutationState, useQuery } from '@tanstack/react-query';
-import { doc, runTransaction, serverTimestamp } from 'firebase/firestore';
-import { db } from '../../lib/firebase.js';
-import { liveDoc } from '../../lib/firestore.js';
+import { serverTimestamp } from 'firebase/firestore';
+import { changeNow, liveDoc } from '../../lib/firestore.js';
 import { keptOnDevice, queryClient } from '../../lib/queryClient.js';
-import { request } from '../../lib/request.js';
 import { myId } from '../../lib/session.js';
 import { showError } from '../../lib/toast.js';
 
@@ -17,16 +15,12 @@ export const tieQuery = (path, playerId) => ({
   select: Boolean,
 });
 
-// Unlike a plain write, a transaction isn't queued to land later, and can see that it has no work.
 const saveTie = ({ path, from, to }, playerId, isWanted) =>
-  request(() =>
-    runTransaction(db, async (transaction) => {
-      const ref = doc(db, path, tieId(playerId));
-      if ((await transaction.get(ref)).exists() === isWanted) return;
-      if (!isWanted) transaction.delete(ref);
-      else transaction.set(ref, { [from]: myId(), [to]: playerId, createdAt: serverTimestamp() });
-    }),
-  );
+  changeNow([path, tieId(playerId)], async (transaction, ref) => {
+    if ((await transaction.get(ref)).exists() === isWanted) return;
+    if (!isWanted) transaction.delete(ref);
+    else transaction.set(ref, { [from]: myId(), [to]: playerId, createdAt: serverTimestamp() });
+  });
 
 /**
  * Your follow or block of a player. `isTied` changes with the tap and goes back if the save fails.

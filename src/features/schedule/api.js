@@ -3,7 +3,7 @@ import { arrayUnion, limit, orderBy, where } from 'firebase/firestore';
 import { useEffect } from 'react';
 import { useGrowingList } from '../../hooks/useGrowingList.js';
 import { useNow } from '../../hooks/useNow.js';
-import { liveDoc, liveList, removeDoc, saveDoc } from '../../lib/firestore.js';
+import { liveDoc, liveList, removeDoc, saveNow } from '../../lib/firestore.js';
 import { keptOnDevice } from '../../lib/queryClient.js';
 import { myId } from '../../lib/session.js';
 import { toDateString } from './calendar.js';
@@ -73,9 +73,9 @@ export const useTimeZones = () =>
 
 // An empty union starts a new series' list, and keeps an edited one's.
 export const saveSeries = (seriesId, fields) =>
-  saveDoc(seriesPath(seriesId), { ...fields, hostId: myId(), cancelledDates: arrayUnion() });
+  saveNow(seriesPath(seriesId), { ...fields, hostId: myId(), cancelledDates: arrayUnion() });
 
 export const cancelOccurrence = ({ seriesId, date }) =>
-  saveDoc(seriesPath(seriesId), { cancelledDates: arrayUnion(date) });
+  saveNow(seriesPath(seriesId), { cancelledDates: arrayUnion(date) });
 
 export const deleteSeries = (seriesId) => removeDoc(seriesPath(seriesId));
