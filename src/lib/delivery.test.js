@@ -75,3 +75,22 @@ test('items wait for the connection, and go as soon as it returns', () => {
   expect(send).toHaveBeenCalledTimes(1);
   stop();
 });
+
+test('an item that keeps breaking the server holds up only its own id, and is still retried', async () => {
+  const items = ['broken', 'broken', 'sound'].map((id, place) => ({ id, place, lane: 'a' }));
+  const store = createStore(() => ({ items }));
+  const received = [];
+  let isMended = false;
+  const stop = start(store, async ({ place }) => {
+    if (place === 0 && !isMended) throw refusal('internal');
+    received.push(place);
+  });
+  await jest.advanceTimersByTimeAsync(60_000);
+  expect(received).toEqual([2]);
+  expect(store.getState().items).toEqual([{ ...items[0], isStuck: true }, items[1]]);
+
+  isMended = true;
+  await jest.runAllTimersAsync();
+  stop();
+  expect(received).toEqual([2, 0, 1]);
+});

@@ -16,7 +16,7 @@ export const startOutbox = () =>
 
 /**
  * One kind of queued write. `send(item)` must be safe to repeat. An item is
- * `{ id, lane, payload, queuedAt, refusal? }`, and `describeError(refusal)` words a refusal.
+ * `{ id, lane, payload, queuedAt, isStuck?, refusal? }`, and `describeError` words a refusal.
  */
 export function outboxFor(kind, send) {
   senders.set(kind, send);

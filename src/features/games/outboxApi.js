@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { serverTimestamp } from 'firebase/firestore';
 import { useState } from 'react';
 import { call } from '../../lib/call.js';
-import { reasonOf, refusal } from '../../lib/errors.js';
+import { isDenied, refusal } from '../../lib/errors.js';
 import { createOnce } from '../../lib/firestore.js';
 import { outboxFor } from '../../lib/outbox.js';
 import { rememberPeople } from '../players/knownPeople.js';
@@ -24,7 +24,7 @@ const games = outboxFor('game', async ({ id, payload: game }) => {
   try {
     await createOnce(['games', id], { ...game, ...times, status: 'Pending' });
   } catch (error) {
-    throw reasonOf(error) === 'permission-denied' ? whyDenied(game) : error;
+    throw isDenied(error) ? whyDenied(game) : error;
   }
 });
 
@@ -72,10 +72,12 @@ export function useUnsentGames() {
     isQueued: true,
     unsent: { decision: 'log', refusal },
   }));
-  const answered = answers.useItems().map(({ id, payload: { game, answer }, refusal }) => ({
-    ...game,
-    isQueued: logged.some((queued) => queued.id === id),
-    unsent: { ...answer, refusal },
-  }));
+  const answered = answers
+    .useItems()
+    .map(({ id, payload: { game, answer }, refusal, isStuck }) => ({
+      ...game,
+      isQueued: logged.some((queued) => queued.id === id),
+      unsent: { ...answer, refusal, isStuck },
+    }));
   return distinctGames(answered.reverse(), logged.reverse());
 }
