@@ -60,14 +60,18 @@ export function useStoredGame(gameId, { enabled }) {
   return hasAnswered ? query : { ...query, data: listedGame(gameId) };
 }
 
+// Live queries too, which restarts their listeners: one that attached mid-write can miss it.
+const MOVED_BY_APPROVAL = [['game'], ['games'], ['modeRating'], ['ratingChanges'], ['directory']];
+
 /** Shows how the server has just closed a game, since its listeners can be a while catching up. */
 export function showClosed(gameId, outcome) {
   const close = (game) =>
     game?.id === gameId && game.status === 'Pending' ? { ...game, ...outcome } : game;
   queryClient.setQueryData(['game', gameId], close);
   queryClient.setQueriesData({ queryKey: ['games', 'mine'] }, (games) => games?.map(close));
-  queryClient.invalidateQueries({ queryKey: ['games', 'history'] });
-  queryClient.invalidateQueries({ queryKey: ['directory'] });
+
+  const outdated = outcome.status === 'Verified' ? MOVED_BY_APPROVAL : [['games', 'history']];
+  for (const queryKey of outdated) queryClient.invalidateQueries({ queryKey });
 }
 
 const proposedIn = (note) =>
