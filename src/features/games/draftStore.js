@@ -1,8 +1,8 @@
 import { MODES } from '@basketball/functions/domain/modes.js';
-import { useNavigation } from '@react-navigation/native';
 import { accountStore } from '../../lib/accountStore.js';
 import { myId } from '../../lib/session.js';
 import { blankDraft } from './drafts.js';
+import { useOpenOverTabs } from './useShowGame.js';
 
 const store = accountStore('gameDraft', { draft: null, setAside: [], lastMode: MODES[0] });
 
@@ -17,14 +17,21 @@ export const keepDraft = (draft) => store.setState({ draft, lastMode: draft.mode
 export const finishDraft = () =>
   store.setState(({ setAside: [draft = null, ...setAside] }) => ({ draft, setAside }));
 
+/** What Log game opens on. A correction is dropped unless it is the one that was asked for. */
+export function resumeDraft(correctionOf) {
+  const { draft } = store.getState();
+  if (draft?.correctionOf && draft.correctionOf !== correctionOf) finishDraft();
+  return currentDraft();
+}
+
 /** Opens Log game on a filled-in draft. A game that was being typed waits until that one is done. */
 export function useOpenDraft() {
-  const navigation = useNavigation();
+  const open = useOpenOverTabs();
   return (next) => {
     const { draft, setAside } = store.getState();
     const isTypedGame = draft && !draft.correctionOf && (draft.scoreA || draft.scoreB);
     if (isTypedGame) store.setState({ setAside: [draft, ...setAside] });
     keepDraft(next);
-    navigation.navigate('LogGame');
+    open('LogGame', next.correctionOf ? { correctionOf: next.correctionOf } : undefined);
   };
 }

@@ -1,10 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
 
-/** Shows a game straight over the tabs, so that a night of rematches leaves no pile of screens. */
-export function useShowGame() {
+/** Opens a screen afresh over the tabs, so that a night of rematches leaves no pile of screens. */
+export function useOpenOverTabs() {
   const navigation = useNavigation();
-  return (gameId) => {
-    const [tabs] = navigation.getState().routes;
-    navigation.reset({ index: 1, routes: [tabs, { name: 'Game', params: { gameId } }] });
-  };
+  return useCallback(
+    (name, params) => {
+      const stack = navigation.getParent() ?? navigation;
+      const [tabs] = stack.getState().routes;
+      stack.reset({ index: 1, routes: [tabs, { name, params }] });
+    },
+    [navigation],
+  );
+}
+
+export function useShowGame() {
+  const open = useOpenOverTabs();
+  return useCallback((gameId) => open('Game', { gameId }), [open]);
 }

@@ -1,6 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button.js';
+import { LeaveGuard } from '../../../components/LeaveGuard.js';
 import { ErrorNotice } from '../../../components/Notice.js';
 import { Text } from '../../../components/Text.js';
 import { finishDraft } from '../draftStore.js';
@@ -15,11 +17,15 @@ export function SaveBar({ form, game, knownGames, now }) {
   const [queueGame, showGame] = [useQueueGame(), useShowGame()];
   const finish = useMutation({
     mutationFn: (queue) => queue(),
-    onSuccess: (gameId) => {
-      finishDraft();
-      showGame(gameId);
-    },
+    onSuccess: () => void finishDraft(),
   });
+  const { errors, isDirty } = form.formState;
+
+  // An effect, so that the guard has stood down by then.
+  const gameId = finish.data;
+  useEffect(() => {
+    if (gameId) showGame(gameId);
+  }, [gameId, showGame]);
 
   const queue = async (checked) => {
     const earlier = knownGames.find(({ id }) => id === checked.correctionOf);
@@ -50,13 +56,14 @@ export function SaveBar({ form, game, knownGames, now }) {
           {isTwinMineToApprove && <Button kind="link" {...save} />}
         </TwinNotice>
       )}
-      {Object.keys(form.formState.errors).length > 0 && (
+      {Object.keys(errors).length > 0 && (
         <Text variant="caption" tone="danger" centered>
           {t('log.fixErrors')}
         </Text>
       )}
       <ErrorNotice error={finish.error} />
       <Button kind="primary" busy={isLeaving} {...(isTwinMineToApprove ? approveTwin : save)} />
+      <LeaveGuard hasUnsavedWork={Boolean(game.correctionOf) && isDirty && !isLeaving} />
     </>
   );
 }

@@ -1,8 +1,9 @@
 import { gameProblems } from '@basketball/functions/domain/games.js';
-import { useEffect } from 'react';
+import { useRoute } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { gameOf } from '../drafts.js';
-import { currentDraft, keepDraft } from '../draftStore.js';
+import { keepDraft, resumeDraft } from '../draftStore.js';
 import { formErrors } from '../formErrors.js';
 
 function resolver(draft) {
@@ -13,7 +14,9 @@ function resolver(draft) {
 
 /** The Log game form: checked by the server's own rules, and kept on the device as it is typed. */
 export function useGameForm() {
-  const form = useForm({ defaultValues: currentDraft(), resolver });
+  const { params } = useRoute();
+  const [defaultValues] = useState(() => resumeDraft(params?.correctionOf));
+  const form = useForm({ defaultValues, resolver });
   const { subscribe, trigger } = form;
   const { isSubmitted } = form.formState;
 
