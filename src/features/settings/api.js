@@ -1,9 +1,10 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { eraseAccountStorage } from '../../lib/accountStorage.js';
 import { call } from '../../lib/call.js';
-import { liveDoc, saveDoc } from '../../lib/firestore.js';
+import { reasonOf } from '../../lib/errors.js';
+import { liveDoc, readDoc, saveDoc } from '../../lib/firestore.js';
 import { keptOnDevice } from '../../lib/queryClient.js';
-import { useMyId } from '../../lib/session.js';
+import { useMyId, useSession } from '../../lib/session.js';
 import { showError } from '../../lib/toast.js';
 import { MediaStore } from '../../services/MediaStore.js';
 import { confirmPassword, signOut } from '../auth/api.js';
@@ -27,10 +28,24 @@ export function useNotificationSetting() {
   return [query, mutate];
 }
 
+/** A deletion whose reply is lost looks like a failure, and so does every try after it. */
+async function isGoneDespite(error) {
+  if (reasonOf(error) === 'user-mismatch') return true;
+  const [{ value: account }] = await Promise.allSettled([
+    readDoc(['accounts', useSession.getState().authId]),
+  ]);
+  return account === null;
+}
+
 export async function deleteAccount({ me, password, forfeitPrizes }) {
-  await confirmPassword(password);
-  const mediaUrls = [me.photoUrl, ...(await listMyMediaUrls())].filter(Boolean);
-  await call('deleteAccount', { forfeitPrizes }, { timeout: DELETION_TIMEOUT_MS });
+  const mediaUrls = [me.photoUrl].filter(Boolean);
+  try {
+    await confirmPassword(password);
+    mediaUrls.push(...(await listMyMediaUrls()));
+    await call('deleteAccount', { forfeitPrizes }, { timeout: DELETION_TIMEOUT_MS });
+  } catch (error) {
+    if (!(await isGoneDespite(error))) throw error;
+  }
   // The account is gone by now, so a file that stays must not keep the device signed in.
   await Promise.allSettled(mediaUrls.map(MediaStore.remove));
   await signOut();
