@@ -1,9 +1,12 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
 import { accountStorage } from './accountStorage.js';
+import { fitWithin } from './fitWithin.js';
 import { queryClient } from './queryClient.js';
 
 // Android cannot read a stored value of more than 2 MB.
+const MAX_BYTES = 1_500_000;
+// Each one is restored before the first screen shows.
 const MAX_QUERIES = 800;
 
 const lastUsed = ({ queryHash, state }) =>
@@ -12,11 +15,12 @@ const lastUsed = ({ queryHash, state }) =>
     : state.dataUpdatedAt;
 
 function serializeNewest({ clientState, ...cache }) {
-  const queries = [...clientState.queries]
+  const newest = [...clientState.queries]
     .sort((a, b) => lastUsed(b) - lastUsed(a))
     .slice(0, MAX_QUERIES)
     // An answer stays good when a later refresh fails.
     .map((query) => ({ ...query, state: { ...query.state, status: 'success', error: null } }));
+  const queries = fitWithin(MAX_BYTES, newest);
   return JSON.stringify({ ...cache, clientState: { queries, mutations: [] } });
 }
 
