@@ -9,9 +9,12 @@ const QUERY_KEY = ['position'];
 const FIX_TIMEOUT_MS = 10_000;
 
 // The exact position goes no further than this function.
-async function roughPosition() {
+async function roughPosition({ mayPrompt }) {
   try {
-    const fix = Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced });
+    const fix = Location.getCurrentPositionAsync({
+      accuracy: Location.Accuracy.Balanced,
+      mayShowUserSettingsDialog: mayPrompt,
+    });
     const { coords } = await pTimeout(fix, { milliseconds: FIX_TIMEOUT_MS });
     return { lat: roundCoordinate(coords.latitude), lng: roundCoordinate(coords.longitude) };
   } catch {
@@ -23,7 +26,7 @@ async function roughPosition() {
 export async function askForPosition() {
   const { granted } = await Location.requestForegroundPermissionsAsync();
   if (!granted) throw refusal('location-denied');
-  return queryClient.setQueryData(QUERY_KEY, await roughPosition());
+  return queryClient.setQueryData(QUERY_KEY, await roughPosition({ mayPrompt: true }));
 }
 
 /** The device's `{ lat, lng }` to about 1 km, or null without permission or a fix. Never prompts. */
@@ -34,6 +37,6 @@ export const currentPosition = () =>
     staleTime: MINUTE,
     queryFn: async () => {
       const { granted } = await Location.getForegroundPermissionsAsync();
-      return granted ? roughPosition().catch(() => null) : null;
+      return granted ? roughPosition({ mayPrompt: false }).catch(() => null) : null;
     },
   });
