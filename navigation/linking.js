@@ -1,12 +1,20 @@
-import { createURL } from 'expo-linking';
+import { createURL, getLinkingURL } from 'expo-linking';
+import { Linking } from 'react-native';
 import { useSession } from '../src/lib/session.js';
 import { screens, tabs } from './routes.js';
 
 const pathsOf = (routes) =>
   Object.fromEntries(Object.entries(routes).map(([name, { path }]) => [name, path]));
 
+// Until a player is in, no navigator is there to hear a link.
+let tappedLink = null;
+Linking.addEventListener('url', ({ url }) => {
+  tappedLink = url;
+});
+
 export const linking = {
   prefixes: [createURL('/')],
+  getInitialURL: () => tappedLink ?? getLinkingURL(),
   config: {
     initialRouteName: 'Tabs',
     screens: { Tabs: { screens: pathsOf(tabs) }, ...pathsOf(screens) },
@@ -15,8 +23,11 @@ export const linking = {
 
 let hasSignedOut = false;
 useSession.subscribe((now, before) => {
-  if (before.playerId && now.playerId !== before.playerId) hasSignedOut = true;
+  if (!before.playerId || now.playerId === before.playerId) return;
+  hasSignedOut = true;
+  tappedLink = null;
 });
 
-/** The link that opened the app waits through sign-in, but isn't passed on to a second account. */
-export const startingState = () => (hasSignedOut ? { routes: [{ name: 'Tabs' }] } : undefined);
+/** A link waits through sign-in, but isn't passed on to a second account. */
+export const startingState = () =>
+  hasSignedOut && !tappedLink ? { routes: [{ name: 'Tabs' }] } : undefined;
