@@ -32,3 +32,12 @@ export function keepListing({ playerId, photoUrl = null, ...person }) {
   const player = { photoUrl, ...query.state.data, ...listingOf(person), id: playerId };
   queryClient.setQueryData(queryKey, player, { updatedAt: Date.now() - staleTime });
 }
+
+/** The lists are live and profiles are not, so a listing is the first to tell of a new name. */
+export function refreshRenamed(people = {}) {
+  for (const [playerId, { displayName }] of Object.entries(people)) {
+    const { queryKey } = playerQuery(playerId);
+    const cached = queryClient.getQueryData(queryKey);
+    if (cached && cached.displayName !== displayName) queryClient.invalidateQueries({ queryKey });
+  }
+}

@@ -4,7 +4,7 @@ import { limit, where } from 'firebase/firestore';
 import { useEffect } from 'react';
 import { liveList } from '../../lib/firestore.js';
 import { useMyId } from '../../lib/session.js';
-import { useKnownStore } from './knownPeople.js';
+import { refreshRenamed, useKnownStore } from './knownPeople.js';
 
 /** The server's lists of the people you know. However many those are, it is four documents. */
 export const useKnownLists = () =>
@@ -21,6 +21,7 @@ export function KnownPeopleSync() {
     const peopleIn = (kind) => data.find((list) => list.kind === kind)?.people ?? {};
     const lists = Object.fromEntries(KNOWN_LISTS.map((kind) => [kind, peopleIn(kind)]));
     useKnownStore.setState({ lists });
+    Object.values(lists).forEach(refreshRenamed);
   }, [data]);
   return null;
 }
