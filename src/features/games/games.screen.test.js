@@ -5,6 +5,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { aPlayer, renderScreen } from '../../../tests/support/renderScreen.js';
 import { Button } from '../../components/Button.js';
+import { rememberPeople } from '../players/knownPeople.js';
 import { GameHistoryScreen } from './GameHistoryScreen.js';
 import { GameScreen } from './GameScreen.js';
 import { LogGameScreen } from './LogGameScreen.js';
@@ -77,6 +78,7 @@ test('a recent opponent and court are a tap each, and a double Save queues one g
       [['modeRating', 'dre', '1v1'], standing(1400)],
     ],
   });
+  await act(async () => rememberPeople(['dre'], 'played'));
   await press('Andre Cole');
   await press('Elm Park');
   expect(screen.getByLabelText('At stake')).toHaveTextContent(/24%.*\+24.*−8/);
@@ -88,15 +90,16 @@ test('a recent opponent and court are a tap each, and a double Save queues one g
   expect(screen.getByRole('button', { name: /Queued/ })).toHaveTextContent(/Elm Park.*11–7/);
 });
 
+const GameThenForm = ({ route }) => {
+  const [isLogging, setIsLogging] = useState(false);
+  return [
+    <Button key="switch" label="Switch" onPress={() => setIsLogging(!isLogging)} />,
+    isLogging ? <LogGameScreen key="form" /> : <GameScreen key="game" route={route} />,
+  ];
+};
+
 test('a rematch sets a typed game aside, and clearing it brings that game back', async () => {
   const game = aGame({ status: 'Verified' });
-  const GameThenForm = ({ route }) => {
-    const [isLogging, setIsLogging] = useState(false);
-    return [
-      <Button key="switch" label="Switch" onPress={() => setIsLogging(!isLogging)} />,
-      isLogging ? <LogGameScreen key="form" /> : <GameScreen key="game" route={route} />,
-    ];
-  };
   const cached = myLists({ results: [game] });
   await renderScreen(GameThenForm, { params: { gameId: game.id }, players, cached });
   await press('Switch');
@@ -108,6 +111,22 @@ test('a rematch sets a typed game aside, and clearing it brings that game back',
   await press('Clear');
   await press('Clear the form');
   expect(screen.getByLabelText('Your score')).toHaveDisplayValue('17');
+});
+
+test('a correction opens alone over the tabs, and Log game does not take it up later', async () => {
+  const game = aGame({ submittedBy: 'me', teamA: ['me'], teamB: ['dre'] });
+  const cached = myLists({ awaited: [game] });
+  const navigations = await renderScreen(GameThenForm, {
+    params: { gameId: game.id },
+    players,
+    cached,
+  });
+  await press('Correct game');
+  expect(navigations).toMatchObject([
+    { routes: [{ name: 'Tested' }, { name: 'LogGame', params: { correctionOf: game.id } }] },
+  ]);
+  await press('Switch');
+  expect(screen.getByLabelText('Your score')).toHaveDisplayValue('');
 });
 
 test('a dispute that is closed unsent keeps what was typed', async () => {

@@ -1,3 +1,4 @@
+import { playersOf } from '@basketball/functions/domain/games.js';
 import { HOUR } from '@basketball/functions/domain/time.js';
 import { seenBy } from '../sides.js';
 
@@ -9,9 +10,17 @@ const newestFirst = (games) => [...games].sort((a, b) => b.playedAt - a.playedAt
 
 /**
  * Who to offer for `side` (own or other) of a new game: everyone in today's run, then those who
- * were last on that side, then the rest. Each is `{ playerId, side, isToday }`.
+ * were last on that side, then the rest. Each is `{ playerId, side, isToday }`. Nobody across
+ * a block is offered: of your known `lists`, someone who blocks you has left `played`.
  */
-export function suggestPlayers(games, { me, side, taken, now }) {
+export function suggestPlayers(games, { me, side, taken, lists, now }) {
+  const { played = {}, blocked = {} } = lists;
+  // A game that someone else logged adds to `played` only once it is Verified.
+  const notYetListed = games
+    .filter(({ status, submittedBy }) => status === 'Pending' && submittedBy !== me)
+    .flatMap(playersOf);
+  const isOffered = (id) => (id in played || notYetListed.includes(id)) && !(id in blocked);
+
   const people = new Map();
   for (const game of newestFirst(games)) {
     const isToday = now - game.playedAt < RUN_LENGTH;
@@ -22,7 +31,7 @@ export function suggestPlayers(games, { me, side, taken, now }) {
     }
   }
   return [...people.values()]
-    .filter(({ playerId }) => !taken.includes(playerId))
+    .filter(({ playerId }) => isOffered(playerId) && !taken.includes(playerId))
     .sort((a, b) => b.isToday - a.isToday || (b.side === side) - (a.side === side))
     .filter(({ isToday }, place) => place < (isToday ? BENCH_SIZE.run : BENCH_SIZE.usual));
 }

@@ -10,8 +10,10 @@ const played = (teamA, teamB, ago, courtName) => ({
   playedAt: now - ago,
   courtName,
 });
-const offered = (games, side, taken = '*') =>
-  suggestPlayers(games, { me: '*', side, taken: [...taken], now })
+const listOf = (letters) => Object.fromEntries([...letters].map((letter) => [letter, {}]));
+const NO_BLOCKS = { played: listOf('abcdefghijklmnopqrstuvwxyz') };
+const offered = (games, side, taken = '*', lists = NO_BLOCKS) =>
+  suggestPlayers(games, { me: '*', side, taken: [...taken], lists, now })
     .map(({ playerId }) => playerId)
     .join('');
 
@@ -19,6 +21,16 @@ test('each side is first offered those who were last on it', () => {
   const games = [played('cd', '*b', 3 * DAY), played('*a', 'be', 2 * DAY)];
   expect(offered(games, 'own')).toBe('abecd');
   expect(offered(games, 'other')).toBe('becda');
+});
+
+test('neither someone you blocked nor someone who blocked you is offered', () => {
+  const lists = { played: listOf('ab'), blocked: listOf('b') };
+  expect(offered([played('*a', 'bc', HOUR)], 'other', '*', lists)).toBe('a');
+});
+
+test("the players of someone else's game are offered while it waits for an answer", () => {
+  const pending = { ...played('a*', 'bc', HOUR), status: 'Pending', submittedBy: 'a' };
+  expect(offered([pending], 'own', '*', {})).toBe('abc');
 });
 
 test('all of a run of 14 are offered, ahead of anyone from another day', () => {
