@@ -81,7 +81,7 @@ test('the Wallet shows why a payout came back, and no claim is made offline', as
     { ...prize, id: 'a', status: 'Available', problem: 'account-closed' },
     { ...prize, id: 'b', status: 'Processing' },
   ];
-  await show(WalletScreen, {}, [['payouts', 20], payouts]);
+  await show(WalletScreen, {}, [['payouts'], payouts]);
   expect(screen.getByText(/The bank account is closed/)).toBeOnTheScreen();
   expect(screen.getByText('Processing')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Claim Prize' })).toBeDisabled();

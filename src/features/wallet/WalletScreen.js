@@ -7,7 +7,7 @@ import { Screen } from '../../components/Screen.js';
 import { Segments } from '../../components/Segments.js';
 import { Stack } from '../../components/Stack.js';
 import { Empty } from '../../components/States.js';
-import { PAGE_SIZE, usePayoutAccount, usePayouts } from './api.js';
+import { usePayoutAccount, usePayouts } from './api.js';
 import { PaymentHistory } from './PaymentHistory.js';
 import { PayoutCard } from './PayoutCard.js';
 
@@ -30,8 +30,7 @@ export function WalletScreen() {
 function Prizes() {
   const { t } = useTranslation('wallet');
   const navigation = useNavigation();
-  const [count, setCount] = useState(PAGE_SIZE);
-  const payouts = usePayouts(count);
+  const payouts = usePayouts();
   const { data: account } = usePayoutAccount();
   const next = payouts.data?.find(({ status }) => status === 'Available');
 
@@ -41,7 +40,6 @@ function Prizes() {
       renderRow={(payout) => (
         <PayoutCard payout={payout} account={account} isNext={payout === next} />
       )}
-      onEndReached={() => payouts.data?.length === count && setCount(count + PAGE_SIZE)}
       empty={
         <Empty icon="trophy-outline" title={t('noPrizes.title')} hint={t('noPrizes.hint')}>
           <Button

@@ -1,23 +1,23 @@
 import { chargeIdOf } from '@basketball/functions/domain/payments.js';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { limit, orderBy, where } from 'firebase/firestore';
+import { useGrowingList } from '../../hooks/useGrowingList.js';
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
 import { call } from '../../lib/call.js';
 import { liveDoc, liveList, pagedList } from '../../lib/firestore.js';
 import { keptOnDevice } from '../../lib/queryClient.js';
 import { useMyId } from '../../lib/session.js';
 
-export const PAGE_SIZE = 20;
+const PAGE_SIZE = 20;
 
 const useMineNewestFirst = () => [where('playerId', '==', useMyId()), orderBy('createdAt', 'desc')];
 
-export const usePayouts = (count) =>
-  useQuery({
-    queryKey: ['payouts', count],
-    placeholderData: keepPreviousData,
-    ...liveList(['payouts'], ...useMineNewestFirst(), limit(count)),
-    ...(count === PAGE_SIZE && keptOnDevice),
-  });
+export function usePayouts() {
+  const mine = useMineNewestFirst();
+  return useGrowingList(['payouts'], PAGE_SIZE, (size) =>
+    liveList(['payouts'], ...mine, limit(size)),
+  );
+}
 
 export const usePayments = () =>
   usePagedQuery({
