@@ -1,5 +1,5 @@
 /** Positions lie on a grid of 0.01°, about 1 km. */
-export const CELLS_PER_DEGREE = 100;
+const CELLS_PER_DEGREE = 100;
 
 /** How far Local boards and Nearby reach. */
 export const LOCAL_RADIUS_KM = 25;

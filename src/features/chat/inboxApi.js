@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { limit, orderBy, where } from 'firebase/firestore';
 import { useGrowingList } from '../../hooks/useGrowingList.js';
-import { reasonOf, refusal } from '../../lib/errors.js';
+import { isDenied, refusal } from '../../lib/errors.js';
 import { liveDoc, liveList, saveDoc } from '../../lib/firestore.js';
 import { keptOnDevice, queryClient } from '../../lib/queryClient.js';
 import { myId, useMyId } from '../../lib/session.js';
@@ -52,5 +52,5 @@ export const markRead = (conversationId, readAt, isUnread) =>
 /** Hides a conversation and its messages up to `clearedAt`, from you alone. */
 export const clearConversation = (conversationId, clearedAt) =>
   saveEntry(conversationId, { clearedAt, status: 'hidden' }).catch((error) => {
-    throw reasonOf(error) === 'permission-denied' ? refusal('newer-message') : error;
+    throw isDenied(error) ? refusal('newer-message') : error;
   });

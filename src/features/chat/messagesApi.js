@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { limit, orderBy, serverTimestamp, where } from 'firebase/firestore';
 import { useGrowingList } from '../../hooks/useGrowingList.js';
 import { call } from '../../lib/call.js';
-import { reasonOf } from '../../lib/errors.js';
+import { isDenied } from '../../lib/errors.js';
 import { createOnce, liveList } from '../../lib/firestore.js';
 import { outboxFor } from '../../lib/outbox.js';
 import { myId } from '../../lib/session.js';
@@ -19,7 +19,7 @@ const outbox = outboxFor('message', async ({ id, payload: { conversationId, send
   try {
     await write();
   } catch (error) {
-    if (reasonOf(error) !== 'permission-denied') throw error;
+    if (!isDenied(error)) throw error;
     // Rules give no reason. The server either starts the conversation, or says what stops it.
     await call('openConversation', { conversationId });
     await write();

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen.js';
 import { Empty, Unanswered } from '../../components/States.js';
 import { useNow } from '../../hooks/useNow.js';
-import { reasonOf } from '../../lib/errors.js';
+import { isDenied } from '../../lib/errors.js';
 import { formatDayAndTime, joinFacts } from '../../lib/format.js';
 import { useMyId } from '../../lib/session.js';
 import { useStoredGame } from './api.js';
@@ -25,7 +25,7 @@ export function GameScreen({ route }) {
   const correctedBy = queuedCorrection?.id ?? game?.correctedBy;
   if (game) return <Game game={{ ...game, correctedBy }} />;
 
-  const isClosedToMe = stored.error && reasonOf(stored.error) === 'permission-denied';
+  const isClosedToMe = stored.error && isDenied(stored.error);
   return (
     <Screen title={t('game.untitled')}>
       {isClosedToMe ? (
