@@ -1,9 +1,9 @@
 import { useFonts } from 'expo-font';
-import { AuthGate } from './navigation/AuthGate.js';
+import { Entrance } from './navigation/Entrance.js';
 import { AppFrame } from './src/components/AppFrame.js';
 import { fontFiles } from './src/theme/fontFiles.js';
 
 export function App() {
   const [hasFonts, fontError] = useFonts(fontFiles);
-  return <AppFrame>{(hasFonts || fontError) && <AuthGate />}</AppFrame>;
+  return <AppFrame>{(hasFonts || fontError) && <Entrance />}</AppFrame>;
 }

@@ -15,7 +15,7 @@ import { ProfileScreen } from '../src/features/profile/ProfileScreen.js';
 import { RankingsScreen } from '../src/features/rankings/RankingsScreen.js';
 import { EditSeriesScreen } from '../src/features/schedule/EditSeriesScreen.js';
 import { NewSeriesScreen } from '../src/features/schedule/NewSeriesScreen.js';
-import { ScheduleScreen } from '../src/features/schedule/ScheduleScreen.js';
+import { WeeklyGamesScreen } from '../src/features/schedule/WeeklyGamesScreen.js';
 import { BlockedPlayersScreen } from '../src/features/settings/BlockedPlayersScreen.js';
 import { SettingsScreen } from '../src/features/settings/SettingsScreen.js';
 import { StatsScreen } from '../src/features/stats/StatsScreen.js';
@@ -47,7 +47,7 @@ export const screens = {
   PlayerHighlights: { screen: HighlightsScreen, path: 'players/:playerId/highlights' },
   Highlight: { screen: HighlightScreen, path: 'highlights/:highlightId' },
   PostHighlight: { screen: PostHighlightScreen, path: 'post-highlight' },
-  Schedule: { screen: ScheduleScreen, path: 'schedule' },
+  Schedule: { screen: WeeklyGamesScreen, path: 'schedule' },
   NewSeries: { screen: NewSeriesScreen, path: 'new-series' },
   EditSeries: { screen: EditSeriesScreen, path: 'series/:seriesId' },
   Tournaments: { screen: TournamentsScreen, path: 'tournaments' },

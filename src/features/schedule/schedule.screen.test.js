@@ -8,7 +8,7 @@ import { toDateString, toTimeString } from './calendar.js';
 import { EditSeriesScreen } from './EditSeriesScreen.js';
 import { HostedSeries } from './HostedSeries.js';
 import { NewSeriesScreen } from './NewSeriesScreen.js';
-import { ScheduleScreen } from './ScheduleScreen.js';
+import { WeeklyGamesScreen } from './WeeklyGamesScreen.js';
 import { UpcomingGames } from './UpcomingGames.js';
 
 const today = startOfDay(Date.now()).getTime();
@@ -26,7 +26,7 @@ const [PAST, COMING] = [
 const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
 
 test('the week narrows to one day, and only a coming game can be cancelled', async () => {
-  await renderScreen(ScheduleScreen, {
+  await renderScreen(WeeklyGamesScreen, {
     cached: [
       [
         ['occurrences', today],

@@ -15,7 +15,7 @@ const Stack = createNativeStackNavigator();
 // Another game or player is another screen, with none of the last one's state.
 const idOf = ({ params }) => JSON.stringify(params);
 
-export function AppNavigator() {
+export function PlayerStack() {
   const { t } = useTranslation();
   const animation = useIsMotionWanted() ? 'default' : 'none';
   return (

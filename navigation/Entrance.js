@@ -2,9 +2,9 @@ import { SignInScreen } from '../src/features/auth/SignInScreen.js';
 import { OnboardingScreen } from '../src/features/onboarding/OnboardingScreen.js';
 import { useOpenAccount } from '../src/hooks/useOpenAccount.js';
 import { useSession } from '../src/lib/session.js';
-import { AppNavigator } from './AppNavigator.js';
+import { PlayerStack } from './PlayerStack.js';
 
-export function AuthGate() {
+export function Entrance() {
   const { authId, playerId } = useSession();
   if (authId === undefined) return null;
   if (!authId) return <SignInScreen />;
@@ -12,4 +12,4 @@ export function AuthGate() {
   return <Account key={playerId} playerId={playerId} />;
 }
 
-const Account = ({ playerId }) => useOpenAccount(playerId) && <AppNavigator />;
+const Account = ({ playerId }) => useOpenAccount(playerId) && <PlayerStack />;

@@ -15,7 +15,7 @@ import { WeekView } from './WeekView.js';
 
 const VIEWS = ['week', 'series'];
 
-export function ScheduleScreen({ navigation }) {
+export function WeeklyGamesScreen({ navigation }) {
   const { t } = useTranslation('schedule');
   const [view, setView] = useState('week');
   const [menu, setMenu] = useState(null);
