@@ -1,5 +1,5 @@
 import { rateGame } from '@basketball/functions/domain/elo.js';
-import { STATUSES } from '@basketball/functions/domain/games.js';
+import { MAX_CORRECTIONS, STATUSES } from '@basketball/functions/domain/games.js';
 import { HOUR } from '@basketball/functions/domain/time.js';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
@@ -137,6 +137,15 @@ test('a dispute that is closed unsent keeps what was typed', async () => {
   await press('Dispute');
   await press('Send dispute');
   expect(screen.getByText(/Your dispute is saved/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['too-many-corrections', `corrected ${MAX_CORRECTIONS} times`],
+  ['bad-correction', "can't be corrected"],
+  ['bad-result', 'invalid teams or scores'],
+])('a game cancelled for %s says so', async (cancelDetail, words) => {
+  await renderGame(aGame({ status: 'Cancelled', cancelDetail }));
+  expect(screen.getByText(words, { exact: false })).toBeOnTheScreen();
 });
 
 test('a huge favorite sees +0, and why', async () => {

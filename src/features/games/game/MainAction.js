@@ -10,7 +10,7 @@ import { useProposedScore } from '../api.js';
 import { correctionDraft, gameOf, nextGameDraft, rematchDraft } from '../drafts.js';
 import { useOpenDraft } from '../draftStore.js';
 import { scoreLine } from '../labels.js';
-import { queueAnswer, useQueueGame } from '../outboxApi.js';
+import { discardUnsent, queueAnswer, useQueueGame } from '../outboxApi.js';
 import { Refusal } from '../Refusal.js';
 import { useShowGame } from '../useShowGame.js';
 import { DisputeButton } from './DisputeButton.js';
@@ -34,7 +34,13 @@ function Refused({ game }) {
 
 function Sending({ game }) {
   const { t } = useTranslation('games');
-  return <Notice message={t(`game.sending.${game.unsent.decision}`)} />;
+  const { decision, isStuck } = game.unsent;
+  if (!isStuck) return <Notice message={t(`game.sending.${decision}`)} />;
+  return (
+    <Notice tone="warning" message={t('game.sending.stuck')}>
+      <Button kind="link" label={t('discard')} onPress={() => discardUnsent(game.id)} />
+    </Notice>
+  );
 }
 
 function Answer({ game }) {

@@ -1,3 +1,4 @@
+import { MAX_CORRECTIONS } from '@basketball/functions/domain/games.js';
 import { DAILY_LIMIT } from '@basketball/functions/domain/limits.js';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card.js';
@@ -61,6 +62,7 @@ function Story({ game, status, now }) {
         actor,
         timeLeft: timeLeft(game, now),
         limit: DAILY_LIMIT.games,
+        maxCorrections: MAX_CORRECTIONS,
       })}
     </Text>
   );
