@@ -103,25 +103,30 @@ export function describeAccess(
     update: (db, extra) => updateDoc(doc(db, path), { ...change, ...extra }),
     delete: (db) => deleteDoc(doc(db, path)),
   };
-  const attempt = async (actor, operation, extra) => {
-    await plant({ ...given, [path]: operation === 'create' ? null : data });
-    return isAllowed(operations[operation](as(actor), extra));
-  };
+  async function whoMay(operation, actors, extra) {
+    const arrange = () => plant({ ...given, [path]: operation === 'create' ? null : data });
+    const allowed = [];
+    await arrange();
+    for (const actor of actors) {
+      if (!(await isAllowed(operations[operation](as(actor), extra)))) continue;
+      allowed.push(actor);
+      await arrange();
+    }
+    return allowed;
+  }
 
   describe(title, () => {
     for (const operation of Object.keys(operations)) {
       const expected = allow[operation] ?? [];
       test(`${operation}: ${expected.join(', ') || 'nobody'}`, async () => {
-        const allowed = [];
-        for (const actor of ACTORS) if (await attempt(actor, operation)) allowed.push(actor);
-        expect(allowed).toEqual(expected);
+        expect(await whoMay(operation, ACTORS)).toEqual(expected);
       });
     }
 
     for (const [field, value] of Object.entries(serverOnly)) {
       test(`only the server writes ${field}`, async () => {
-        expect(await attempt('owner', 'create', { [field]: value })).toBe(false);
-        expect(await attempt('owner', 'update', { [field]: value })).toBe(false);
+        expect(await whoMay('create', ['owner'], { [field]: value })).toEqual([]);
+        expect(await whoMay('update', ['owner'], { [field]: value })).toEqual([]);
       });
     }
   });
