@@ -2,9 +2,12 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet } from 'react-native';
 import { glow, gradients } from '../theme/tokens.js';
 
-/** The cyan-to-blue gradient, behind its parent's content. */
+/** The cyan-to-blue gradient. It fills its parent, so it comes before the parent's content. */
 export function AccentFill({ borderRadius }) {
-  return <LinearGradient {...gradients.accent} style={[styles.behind, glow, { borderRadius }]} />;
+  return (
+    <LinearGradient
+      {...gradients.accent}
+      style={[StyleSheet.absoluteFill, glow, { borderRadius }]}
+    />
+  );
 }
-
-const styles = StyleSheet.create({ behind: { position: 'absolute', inset: 0, zIndex: -1 } });

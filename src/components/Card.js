@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radius, size, space } from '../theme/tokens.js';
 import { Dot } from './Dot.js';
 import { Inline, Stack } from './Stack.js';
-import { Text } from './Text.js';
+import { Caption, Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
 /**
@@ -26,9 +26,9 @@ export function Card({
       {Boolean(title) && (
         <Inline wrap>
           <Stack gap="xs" style={styles.words}>
-            {Boolean(overline) && <Muted>{overline}</Muted>}
+            {Boolean(overline) && <Caption>{overline}</Caption>}
             <Text variant="heading">{title}</Text>
-            {Boolean(detail) && <Muted>{detail}</Muted>}
+            {Boolean(detail) && <Caption>{detail}</Caption>}
           </Stack>
           {right}
         </Inline>
@@ -38,8 +38,6 @@ export function Card({
     </Panel>
   );
 }
-
-const Muted = (props) => <Text variant="caption" tone="muted" {...props} />;
 
 const styles = StyleSheet.create({
   card: {

@@ -22,12 +22,13 @@ export function QueryList({
     if (query.isRefetching) await query.refetch({ cancelRefetch: false });
     query.fetchNextPage({ cancelRefetch: false });
   };
+  const awaitsPage = query.hasNextPage && (query.isFetching || query.isPaused || query.error);
   return (
     <FlatList
       data={rows}
       renderItem={({ item, index }) => renderRow(item, index)}
       ListEmptyComponent={query.data === undefined ? <Unanswered query={query} /> : empty}
-      ListFooterComponent={query.hasNextPage ? <Unanswered query={query} /> : null}
+      ListFooterComponent={awaitsPage ? <Unanswered query={query} /> : null}
       onEndReached={loadMore}
       onEndReachedThreshold={0.3}
       keyboardShouldPersistTaps="handled"

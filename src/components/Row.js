@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { size, space } from '../theme/tokens.js';
 import { Icon } from './Icon.js';
 import { Stack } from './Stack.js';
-import { Text } from './Text.js';
+import { Caption, Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
 /** One line of a list or a menu. A row with `onPress` is one button, so it holds no others. */
@@ -15,11 +15,7 @@ export function Row({ icon, left, title, detail, right, tone, onPress, style, ..
         <Text variant="heading" tone={tone}>
           {title}
         </Text>
-        {Boolean(detail) && (
-          <Text variant="caption" tone="muted">
-            {detail}
-          </Text>
-        )}
+        {Boolean(detail) && <Caption>{detail}</Caption>}
       </Stack>
       {right}
     </Line>

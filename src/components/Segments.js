@@ -1,13 +1,26 @@
+import { MODES } from '@basketball/functions/domain/modes.js';
 import { LinearGradient } from 'expo-linear-gradient';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { colors, gradients, size, space } from '../theme/tokens.js';
+import { colors, gradients, radius, size, space } from '../theme/tokens.js';
+import { AccentFill } from './AccentFill.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
-/** One choice among a few `options` of `{ value, label }`. */
-export function Segments({ label, options, value, onChange }) {
+/** One choice among a few `options` of `{ value, label }`: underlined, or lit in a `boxed` track. */
+export function Segments({ label, options, value, onChange, boxed }) {
+  const chosenTone = boxed ? 'onAccent' : 'accent';
+  const mark = boxed ? (
+    <AccentFill borderRadius={radius.field} />
+  ) : (
+    <LinearGradient {...gradients.accent} style={styles.underline} />
+  );
   return (
-    <View role="tablist" aria-label={label} style={styles.bar}>
+    <View
+      role="tablist"
+      aria-label={label}
+      style={[styles.bar, boxed ? styles.track : styles.ruled]}
+    >
       {options.map((option) => {
         const isChosen = option.value === value;
         return (
@@ -18,10 +31,10 @@ export function Segments({ label, options, value, onChange }) {
             onPress={() => onChange(option.value)}
             style={styles.segment}
           >
-            <Text variant="label" tone={isChosen ? 'accent' : 'muted'} centered>
+            {isChosen && mark}
+            <Text variant="label" tone={isChosen ? chosenTone : 'muted'} centered>
               {option.label}
             </Text>
-            {isChosen && <LinearGradient {...gradients.accent} style={styles.underline} />}
           </Touchable>
         );
       })}
@@ -29,13 +42,17 @@ export function Segments({ label, options, value, onChange }) {
   );
 }
 
+/** The five modes, after any `leading` options. */
+export function ModeSegments({ leading = [], ...props }) {
+  const { t } = useTranslation();
+  const modes = MODES.map((mode) => ({ value: mode, label: mode }));
+  return <Segments boxed label={t('mode')} options={[...leading, ...modes]} {...props} />;
+}
+
 const styles = StyleSheet.create({
-  bar: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    borderBottomWidth: size.hairline,
-    borderColor: colors.hairline,
-  },
+  bar: { flexDirection: 'row', flexWrap: 'wrap' },
+  ruled: { borderBottomWidth: size.hairline, borderColor: colors.hairline },
+  track: { borderRadius: radius.field, backgroundColor: colors.glass },
   segment: { flexGrow: 1, paddingHorizontal: space.xs },
   underline: { position: 'absolute', left: 0, right: 0, bottom: -size.hairline, height: size.line },
 });

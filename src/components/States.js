@@ -5,7 +5,7 @@ import { colors, size, space } from '../theme/tokens.js';
 import { Button } from './Button.js';
 import { Icon } from './Icon.js';
 import { Stack } from './Stack.js';
-import { Text } from './Text.js';
+import { Caption, Text } from './Text.js';
 
 export function Loading() {
   const { t } = useTranslation();
@@ -20,11 +20,7 @@ export function Empty({ icon, tone = 'muted', title, hint, children }) {
       <Text variant="heading" centered>
         {title}
       </Text>
-      {Boolean(hint) && (
-        <Text variant="caption" tone="muted" centered>
-          {hint}
-        </Text>
-      )}
+      {Boolean(hint) && <Caption centered>{hint}</Caption>}
       {children}
     </Stack>
   );

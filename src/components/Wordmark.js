@@ -6,10 +6,10 @@ export function Wordmark() {
   const { t } = useTranslation();
   return (
     <Stack centered>
-      <Text role="heading" variant="wordmark" centered allowFontScaling={false}>
+      <Text role="heading" variant="wordmark" centered>
         {t('wordmark.lead')}
         {'\n'}
-        <Text variant="wordmark" tone="accent" allowFontScaling={false}>
+        <Text variant="wordmark" tone="accent">
           {t('wordmark.accent')}
         </Text>
       </Text>

@@ -83,3 +83,6 @@ export const typography = {
   figure: face(fonts.numbers, 30, 34),
   score: face(fonts.numbers, 52, 58),
 };
+
+/** Text follows the phone's size setting. Styles that start large stop early, as the system's do. */
+export const maxTextScale = { wordmark: 1, score: 1.2, display: 1.3, figure: 1.3, number: 1.3 };

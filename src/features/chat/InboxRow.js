@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Avatar } from '../../components/Avatar.js';
 import { Card } from '../../components/Card.js';
 import { Inline, Stack } from '../../components/Stack.js';
-import { Text } from '../../components/Text.js';
+import { Caption, Text } from '../../components/Text.js';
 import { formatDay, formatTime } from '../../lib/format.js';
 import { useMyId } from '../../lib/session.js';
 import { usePlayerName } from '../players/labels.js';
@@ -44,11 +44,11 @@ export function InboxRow({ entry, blockedIds, now, onPress }) {
             <Text variant="heading" numberOfLines={2} style={styles.words}>
               {title}
             </Text>
-            <Text variant="caption" tone="muted">
+            <Caption>
               {isSameDay(lastMessageAt, now)
                 ? formatTime(lastMessageAt)
                 : formatDay(lastMessageAt, now)}
-            </Text>
+            </Caption>
           </Inline>
           <Inline>
             <Text

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button.js';
 import { ErrorNotice } from '../../components/Notice.js';
 import { Inline, Stack } from '../../components/Stack.js';
-import { Text } from '../../components/Text.js';
+import { Caption, Text } from '../../components/Text.js';
 import { formatDayAndTime } from '../../lib/format.js';
 import { useMyId } from '../../lib/session.js';
 import { bubbleColors } from '../../theme/chat.js';
@@ -22,9 +22,9 @@ export function MessageRow({ message, isGroup }) {
   return (
     <Stack gap="xs" style={startsTurn && styles.turn}>
       {followsPause && (
-        <Text variant="caption" tone="muted" centered style={styles.time}>
+        <Caption centered style={styles.time}>
           {formatDayAndTime(createdAt)}
-        </Text>
+        </Caption>
       )}
       <Stack gap="xs" style={isMine ? styles.mySide : styles.theirSide}>
         {isGroup && startsTurn && !isMine && (

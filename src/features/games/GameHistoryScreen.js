@@ -6,7 +6,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip.js';
 import { QueryList } from '../../components/QueryList.js';
 import { Screen } from '../../components/Screen.js';
-import { Segments } from '../../components/Segments.js';
+import { ModeSegments } from '../../components/Segments.js';
 import { Empty } from '../../components/States.js';
 import { useMyId } from '../../lib/session.js';
 import { space } from '../../theme/tokens.js';
@@ -33,9 +33,8 @@ export function GameHistoryScreen({ route: { params } }) {
   return (
     <Screen title={t('history.title')} subtitle={usePlayerName(playerId)} scroll={false}>
       <View style={styles.modes}>
-        <Segments
-          label={t('mode')}
-          options={['', ...MODES].map((value) => ({ value, label: value || t('history.all') }))}
+        <ModeSegments
+          leading={[{ value: '', label: t('history.all') }]}
           value={mode ?? ''}
           onChange={setMode}
         />

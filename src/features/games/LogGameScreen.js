@@ -1,4 +1,3 @@
-import { MODES } from '@basketball/functions/domain/modes.js';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +5,7 @@ import { Button } from '../../components/Button.js';
 import { ConfirmSheet } from '../../components/ConfirmSheet.js';
 import { Notice } from '../../components/Notice.js';
 import { Screen } from '../../components/Screen.js';
-import { Segments } from '../../components/Segments.js';
+import { ModeSegments } from '../../components/Segments.js';
 import { useNow } from '../../hooks/useNow.js';
 import { gameOf } from './drafts.js';
 import { currentDraft, finishDraft } from './draftStore.js';
@@ -37,12 +36,7 @@ export function LogGameScreen() {
       footer={<SaveBar {...logging} />}
     >
       {Boolean(game.correctionOf) && <Notice message={t('log.correction')} />}
-      <Segments
-        label={t('mode')}
-        options={MODES.map((mode) => ({ value: mode, label: mode }))}
-        value={game.mode}
-        onChange={(mode) => form.setValue('mode', mode)}
-      />
+      <ModeSegments value={game.mode} onChange={(mode) => form.setValue('mode', mode)} />
       <Matchup {...logging} />
       <WhenAndWhere {...logging} />
       {isClearing && (

@@ -5,11 +5,8 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { Field } from '../../components/Field.js';
 import { Inline, Stack } from '../../components/Stack.js';
 import { Text } from '../../components/Text.js';
-import { colors, glow, radius, size, space, typography } from '../../theme/tokens.js';
+import { colors, glow, maxTextScale, radius, size, space, typography } from '../../theme/tokens.js';
 import { sideTitle } from './labels.js';
-
-// Three digits fill a panel on a small phone, and are already three times the size of body text.
-const MAX_SCALE = 1.3;
 
 /** Two sides' columns, each as wide as its panel of the scoreboard. */
 export const Sides = (props) => <Inline gap="md" style={styles.sides} {...props} />;
@@ -30,12 +27,7 @@ export function Score({ title, score, won }) {
   return (
     <Side title={title}>
       <View style={[styles.panel, won && styles.lit]}>
-        <Text
-          variant="score"
-          tone={won ? 'accent' : 'text'}
-          centered
-          maxFontSizeMultiplier={MAX_SCALE}
-        >
+        <Text variant="score" tone={won ? 'accent' : 'text'} centered>
           {score}
         </Text>
       </View>
@@ -85,7 +77,7 @@ function ScoreInput({ controller: { field, fieldState }, ...props }) {
       selectionColor={colors.accent}
       placeholder={isFocused ? '' : '–'}
       placeholderTextColor={colors.muted}
-      maxFontSizeMultiplier={MAX_SCALE}
+      maxFontSizeMultiplier={maxTextScale.score}
       style={[
         styles.panel,
         styles.input,

@@ -3,8 +3,9 @@ import { playersOf } from '@basketball/functions/domain/games.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AccentFill } from '../../components/AccentFill.js';
-import { Inline, Stack } from '../../components/Stack.js';
-import { Text } from '../../components/Text.js';
+import { Figure, FigureRow } from '../../components/Figure.js';
+import { Stack } from '../../components/Stack.js';
+import { Caption } from '../../components/Text.js';
 import { useMyId } from '../../lib/session.js';
 import { colors, radius, space } from '../../theme/tokens.js';
 import { percentOf, signed } from './labels.js';
@@ -29,9 +30,9 @@ export function Stakes({ game }) {
   const missing = ratings.filter(({ data }) => !data);
   if (missing.length > 0) {
     return (
-      <Text variant="caption" tone="muted" centered>
+      <Caption centered>
         {t(missing.some(({ isFetching }) => isFetching) ? 'stakes.loading' : 'stakes.unknown')}
-      </Text>
+      </Caption>
     );
   }
 
@@ -46,32 +47,31 @@ export function Stakes({ game }) {
           <AccentFill borderRadius={radius.round} />
         </View>
       </View>
-      <Inline style={styles.figures}>
-        <Figure tone="accent" value={t('stakes.percent', { percent })} label={t('stakes.chance')} />
-        <Figure tone="success" value={signed(win.after - win.before)} label={t('stakes.win')} />
+      <FigureRow>
         <Figure
+          align="center"
+          tone="accent"
+          value={t('stakes.percent', { percent })}
+          label={t('stakes.chance')}
+        />
+        <Figure
+          align="center"
+          tone="success"
+          value={signed(win.after - win.before)}
+          label={t('stakes.win')}
+        />
+        <Figure
+          align="center"
           tone="danger"
           value={signed(loss.after - loss.before, false)}
           label={t('stakes.loss')}
         />
-      </Inline>
+      </FigureRow>
     </Stack>
   );
 }
 
-const Figure = ({ tone, value, label }) => (
-  <Stack gap="none" fill accessible>
-    <Text variant="number" tone={tone} centered>
-      {value}
-    </Text>
-    <Text variant="caption" tone="muted" centered>
-      {label}
-    </Text>
-  </Stack>
-);
-
 const styles = StyleSheet.create({
   track: { borderRadius: radius.round, backgroundColor: colors.hairline },
   chance: { height: space.xs },
-  figures: { alignItems: 'flex-start' },
 });

@@ -9,7 +9,7 @@ import { ErrorNotice } from '../../components/Notice.js';
 import { LinkRow } from '../../components/Row.js';
 import { Screen } from '../../components/Screen.js';
 import { Stack } from '../../components/Stack.js';
-import { Text } from '../../components/Text.js';
+import { Caption } from '../../components/Text.js';
 import { TextField } from '../../components/TextField.js';
 import { pickMedia } from '../../lib/pickMedia.js';
 import { setDraftCaption, setDraftFile, useDraft, usePostDraft } from './draft.js';
@@ -68,9 +68,7 @@ export function PostHighlightScreen({ navigation }) {
         </>
       )}
       <Card>
-        <Text variant="caption" tone="muted">
-          {t('limits', MEDIA_LIMIT)}
-        </Text>
+        <Caption>{t('limits', MEDIA_LIMIT)}</Caption>
         <Stack gap="none">
           {Object.entries(SOURCES).map(([name, { icon, ...options }]) => (
             <LinkRow

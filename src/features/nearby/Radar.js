@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { Avatar } from '../../components/Avatar.js';
 import { Card } from '../../components/Card.js';
-import { Text } from '../../components/Text.js';
+import { Caption } from '../../components/Text.js';
 import { colors, radius, size, space } from '../../theme/tokens.js';
 import { mapRadiusKm } from './mapRadius.js';
 
@@ -49,9 +49,7 @@ export function Radar({ centre, players, onOpen }) {
           </Pressable>
         ))}
       </View>
-      <Text variant="caption" tone="muted" centered>
-        {t('rings', { km: radiusKm / RINGS.length })}
-      </Text>
+      <Caption centered>{t('rings', { km: radiusKm / RINGS.length })}</Caption>
     </Card>
   );
 }

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Avatar } from '../../components/Avatar.js';
-import { Inline, Stack } from '../../components/Stack.js';
-import { Text } from '../../components/Text.js';
+import { Figure, FigureRow } from '../../components/Figure.js';
+import { Stack } from '../../components/Stack.js';
+import { Caption, Text } from '../../components/Text.js';
 import { formatCount } from '../../lib/format.js';
 import { size } from '../../theme/tokens.js';
 import { useFollowCounts } from '../players/followsApi.js';
@@ -24,32 +24,16 @@ export function ProfileHeader({ player }) {
           photoUrl={player.photoUrl}
           size={size.avatarLarge}
         />
-        <Text role="heading" aria-level={2} variant="title" centered style={styles.fitted}>
+        <Text role="heading" aria-level={2} variant="title" centered>
           {player.displayName}
         </Text>
-        <Text variant="caption" tone="muted" centered style={styles.fitted}>
-          {homeOf(player)}
-        </Text>
+        <Caption centered>{homeOf(player)}</Caption>
       </Stack>
-      <Inline wrap>
-        <Count value={formatCount(followerCount)} label={t('followers')} />
-        <Count value={formatCount(followingCount)} label={t('following')} />
-        <Count value={stars} label={t('sportsmanship')} />
-      </Inline>
+      <FigureRow>
+        <Figure align="center" value={formatCount(followerCount)} label={t('followers')} />
+        <Figure align="center" value={formatCount(followingCount)} label={t('following')} />
+        <Figure align="center" value={stars} label={t('sportsmanship')} />
+      </FigureRow>
     </Stack>
   );
 }
-
-const Count = ({ value, label }) => (
-  <Stack role="group" aria-label={label} gap="none" centered style={styles.count}>
-    <Text variant="number">{value}</Text>
-    <Text variant="caption" tone="muted">
-      {label}
-    </Text>
-  </Stack>
-);
-
-const styles = StyleSheet.create({
-  count: { flexGrow: 1, minWidth: '28%' },
-  fitted: { maxWidth: '100%' },
-});

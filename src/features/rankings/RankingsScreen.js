@@ -1,9 +1,8 @@
 import { SCOPES } from '@basketball/functions/domain/board.js';
-import { MODES } from '@basketball/functions/domain/modes.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Screen } from '../../components/Screen.js';
-import { Segments } from '../../components/Segments.js';
+import { ModeSegments, Segments } from '../../components/Segments.js';
 import { Stack } from '../../components/Stack.js';
 import { space } from '../../theme/tokens.js';
 import { useFilters } from './api.js';
@@ -14,13 +13,8 @@ export function RankingsScreen() {
   const filters = useFilters();
   return (
     <Screen title={t('tabs.Rankings')} scroll={false}>
-      <Stack gap="none" style={styles.filters}>
-        <Segments
-          label={t('mode')}
-          options={MODES.map((mode) => ({ value: mode, label: mode }))}
-          value={filters.mode}
-          onChange={(mode) => useFilters.setState({ mode })}
-        />
+      <Stack gap="xs" style={styles.filters}>
+        <ModeSegments value={filters.mode} onChange={(mode) => useFilters.setState({ mode })} />
         <Segments
           label={t('scope')}
           options={SCOPES.map((scope) => ({ value: scope, label: t(`scopes.${scope}`) }))}

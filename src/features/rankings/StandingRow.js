@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AccentFill } from '../../components/AccentFill.js';
+import { Figure } from '../../components/Figure.js';
 import { Row } from '../../components/Row.js';
-import { Stack } from '../../components/Stack.js';
 import { Text } from '../../components/Text.js';
 import { formatCount } from '../../lib/format.js';
 import { useMyId } from '../../lib/session.js';
@@ -20,14 +20,7 @@ export function StandingRow({ standing, style, ...props }) {
       left={<RankBadge rank={standing.rank} />}
       title={standing.displayName}
       right={
-        <Stack gap="none" style={styles.figures}>
-          <Text variant="number" tone="accent">
-            {standing.rating}
-          </Text>
-          <Text variant="caption" tone="muted">
-            {t('record', standing)}
-          </Text>
-        </Stack>
+        <Figure align="end" tone="accent" value={standing.rating} label={t('record', standing)} />
       }
       style={[styles.row, isMine && styles.mine, style]}
       {...props}
@@ -63,5 +56,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  figures: { alignItems: 'flex-end' },
 });

@@ -3,7 +3,7 @@ import { Card } from '../../components/Card.js';
 import { Icon } from '../../components/Icon.js';
 import { Pill } from '../../components/Pill.js';
 import { Inline, Stack } from '../../components/Stack.js';
-import { Text } from '../../components/Text.js';
+import { Caption } from '../../components/Text.js';
 import { formatDay, formatDayAndTime } from '../../lib/format.js';
 import { size } from '../../theme/tokens.js';
 import { fromWallClock } from './calendar.js';
@@ -40,9 +40,7 @@ function ScheduleCard({ entry: { title, court, mode }, when, note, noteIcon, onP
         <Inline>
           <Icon name={noteIcon} tone="accent" size={size.iconSmall} />
           <Stack fill>
-            <Text variant="caption" tone="muted">
-              {note}
-            </Text>
+            <Caption>{note}</Caption>
           </Stack>
         </Inline>
       )}

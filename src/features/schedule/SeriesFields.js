@@ -1,12 +1,11 @@
 import { MAX_LENGTH } from '@basketball/functions/domain/limits.js';
-import { MODES } from '@basketball/functions/domain/modes.js';
 import { WEEKDAYS_FROM_MONDAY, endDateProblem } from '@basketball/functions/domain/series.js';
 import { cleanLine } from '@basketball/functions/domain/text.js';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DateField } from '../../components/DateField';
 import { Field } from '../../components/Field.js';
-import { Segments } from '../../components/Segments.js';
+import { ModeSegments } from '../../components/Segments.js';
 import { SelectField } from '../../components/SelectField.js';
 import { QueryView } from '../../components/States.js';
 import { FormTextField } from '../../components/TextField.js';
@@ -51,7 +50,7 @@ function ModeField({ control }) {
   const mode = useField(control, 'mode');
   return (
     <Field label={mode.label}>
-      <Segments {...mode} options={MODES.map((value) => ({ value, label: value }))} />
+      <ModeSegments value={mode.value} onChange={mode.onChange} />
     </Field>
   );
 }

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card.js';
 import { Section } from '../../components/Section.js';
 import { QueryView } from '../../components/States.js';
-import { Text } from '../../components/Text.js';
+import { Caption, Text } from '../../components/Text.js';
 import { useMyId } from '../../lib/session.js';
 import { usePairRecord } from './api.js';
-import { Figure, Figures } from './Figure.js';
+import { Stat, StatGrid } from './StatGrid.js';
 import { winLoss } from './labels.js';
 import { isPlayed } from './modes.js';
 
@@ -19,18 +19,18 @@ export function HeadToHead({ playerId }) {
 
 function SharedRecord({ myId, playerId }) {
   const { t } = useTranslation('stats');
-  const none = (
-    <Text variant="caption" tone="muted">
-      {t('headToHead.none')}
-    </Text>
-  );
+  const none = <Caption>{t('headToHead.none')}</Caption>;
   const figure = (pair, side) => {
     const recordIn = (modes) => recordWith(pair, modes, myId)[side];
-    const details = MODES.filter((mode) => isPlayed(recordIn([mode]))).map((mode) =>
-      t('headToHead.inMode', { mode, record: winLoss(recordIn([mode])) }),
-    );
+    const played = MODES.filter((mode) => isPlayed(recordIn([mode])));
     return (
-      <Figure label={t(`headToHead.${side}`)} value={winLoss(recordIn(MODES))} details={details} />
+      <Stat label={t(`headToHead.${side}`)} value={winLoss(recordIn(MODES))}>
+        {played.map((mode) => (
+          <Text key={mode} variant="caption">
+            {t('headToHead.inMode', { mode, record: winLoss(recordIn([mode])) })}
+          </Text>
+        ))}
+      </Stat>
     );
   };
   return (
@@ -38,10 +38,10 @@ function SharedRecord({ myId, playerId }) {
       <QueryView query={usePairRecord([myId, playerId])} empty={none}>
         {(pair) => (
           <Card>
-            <Figures>
+            <StatGrid>
               {figure(pair, 'against')}
               {figure(pair, 'beside')}
-            </Figures>
+            </StatGrid>
           </Card>
         )}
       </QueryView>

@@ -4,7 +4,7 @@ import { Card } from '../../components/Card.js';
 import { Pill } from '../../components/Pill.js';
 import { Inline, Stack } from '../../components/Stack.js';
 import { Unanswered } from '../../components/States.js';
-import { Text } from '../../components/Text.js';
+import { Caption, Text } from '../../components/Text.js';
 import { useMyId } from '../../lib/session.js';
 import { useAllModes } from './api.js';
 import { winLoss } from './labels.js';
@@ -36,9 +36,7 @@ export function RatingCard() {
     >
       <Inline>
         <Stack gap="none" fill>
-          <Text variant="caption" tone="muted">
-            {t('card.title', { mode })}
-          </Text>
+          <Caption>{t('card.title', { mode })}</Caption>
           <Inline gap="md" wrap>
             <Text variant="score" tone="accent">
               {rating}
@@ -57,9 +55,7 @@ export function RatingCard() {
                 {other.mode}
               </Text>
               <Text variant="number">{other.rating}</Text>
-              <Text variant="caption" tone="muted">
-                {winLoss(other)}
-              </Text>
+              <Caption>{winLoss(other)}</Caption>
             </Inline>
           ))}
         </Inline>

@@ -6,7 +6,7 @@ import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { Inline, Stack } from '../../components/Stack.js';
 import { Empty } from '../../components/States.js';
-import { Text } from '../../components/Text.js';
+import { Caption, Text } from '../../components/Text.js';
 import { joinFacts } from '../../lib/format.js';
 import { useRank } from '../rankings/api.js';
 import { topPercent } from './labels.js';
@@ -32,7 +32,7 @@ export function RatingPanel({ modeRating, children }) {
     <Card>
       <Inline spread wrap>
         <Stack gap="none">
-          <Muted>{t('modeRating', { mode })}</Muted>
+          <Caption>{t('modeRating', { mode })}</Caption>
           <Text variant="score">{rating}</Text>
         </Stack>
         <Stack gap="none" style={styles.rank}>
@@ -54,7 +54,7 @@ function Unranked({ gamesLeft }) {
   return (
     <>
       <Text variant="heading">{t('rank.unranked')}</Text>
-      <Muted>{t('rank.gamesLeft', { count: gamesLeft })}</Muted>
+      <Caption>{t('rank.gamesLeft', { count: gamesLeft })}</Caption>
     </>
   );
 }
@@ -70,17 +70,17 @@ function Rank({ modeRating: { playerId, mode } }) {
   const percent = place?.rank ? topPercent(place) : null;
   return (
     <>
-      <Muted>{t('rank.title')}</Muted>
+      <Caption>{t('rank.title')}</Caption>
       <Text variant="figure" tone="accent">
         {percent ? t('rank.place', place) : t('noValue')}
       </Text>
       {percent && (
-        <Muted>{joinFacts(t('rank.of', place), percent < 100 && t('rank.top', { percent }))}</Muted>
+        <Caption>
+          {joinFacts(t('rank.of', place), percent < 100 && t('rank.top', { percent }))}
+        </Caption>
       )}
     </>
   );
 }
-
-const Muted = (props) => <Text variant="caption" tone="muted" {...props} />;
 
 const styles = StyleSheet.create({ rank: { flexShrink: 1, alignItems: 'flex-end' } });

@@ -7,7 +7,7 @@ import { Section } from '../../components/Section.js';
 import { formatCount } from '../../lib/format.js';
 import { colors, radius, size, space } from '../../theme/tokens.js';
 import { signed } from '../games/labels.js';
-import { Figure, Figures } from './Figure.js';
+import { Stat, StatGrid } from './StatGrid.js';
 import { resultTone, streakLabel, winLoss } from './labels.js';
 import { LastTen } from './LastTen.js';
 
@@ -18,21 +18,21 @@ export function Results({ modeRating }) {
   return (
     <Section title={t('results.title')}>
       <Card>
-        <Figures>
-          <Figure label={t('results.wins')} value={formatCount(wins)} tone="success" />
-          <Figure label={t('results.losses')} value={formatCount(losses)} tone="danger" />
-        </Figures>
+        <StatGrid>
+          <Stat label={t('results.wins')} value={formatCount(wins)} tone="success" />
+          <Stat label={t('results.losses')} value={formatCount(losses)} tone="danger" />
+        </StatGrid>
         <View style={styles.bar}>
           {wins > 0 && <View style={[styles.wins, { flex: wins }]} />}
           {losses > 0 && <View style={[styles.losses, { flex: losses }]} />}
         </View>
-        <Figures>
-          <Figure
+        <StatGrid>
+          <Stat
             label={t('results.winRate')}
             value={t('percent', { percent: toTenth((100 * wins) / games) })}
           />
-          <Figure label={t('results.games')} value={formatCount(games)} />
-        </Figures>
+          <Stat label={t('results.games')} value={formatCount(games)} />
+        </StatGrid>
       </Card>
     </Section>
   );
@@ -44,17 +44,17 @@ export function Form({ stats: { lastTen, streak } }) {
   return (
     <Section title={t('form.title')}>
       <Card>
-        <Figures>
-          <Figure
+        <StatGrid>
+          <Stat
             label={t('form.lastTen')}
             value={winLoss({ wins, losses: lastTen.length - wins })}
           />
-          <Figure
+          <Stat
             label={t('form.streak')}
             value={streakLabel(streak)}
             tone={resultTone(streak.won)}
           />
-        </Figures>
+        </StatGrid>
         <LastTen results={lastTen} />
       </Card>
     </Section>
@@ -72,12 +72,12 @@ export function Scoring({ modeRating }) {
   return (
     <Section title={t('scoring.title')}>
       <Card>
-        <Figures>
-          <Figure label={t('scoring.pointsFor')} value={formatCount(stats.pointsFor)} />
-          <Figure label={t('scoring.pointsAgainst')} value={formatCount(stats.pointsAgainst)} />
-          <Figure label={t('scoring.margin')} value={signed(perGame(marginOf(stats)))} />
-          <Figure label={t('scoring.average')} value={t('score', average)} />
-        </Figures>
+        <StatGrid>
+          <Stat label={t('scoring.pointsFor')} value={formatCount(stats.pointsFor)} />
+          <Stat label={t('scoring.pointsAgainst')} value={formatCount(stats.pointsAgainst)} />
+          <Stat label={t('scoring.margin')} value={signed(perGame(marginOf(stats)))} />
+          <Stat label={t('scoring.average')} value={t('score', average)} />
+        </StatGrid>
       </Card>
     </Section>
   );

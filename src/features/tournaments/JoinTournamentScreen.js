@@ -8,7 +8,7 @@ import { ErrorNotice, Notice } from '../../components/Notice.js';
 import { Screen } from '../../components/Screen.js';
 import { Section } from '../../components/Section.js';
 import { Empty, QueryView } from '../../components/States.js';
-import { Text } from '../../components/Text.js';
+import { Caption } from '../../components/Text.js';
 import { formatMoney } from '../../lib/format.js';
 import { useMyId } from '../../lib/session.js';
 import { useCharge } from '../wallet/api.js';
@@ -79,9 +79,7 @@ function JoinForm({ tournament }) {
       </Section>
       {hasFee && (
         <Section title={t('wallet:methods.paying')}>
-          <Text variant="caption" tone="muted">
-            {t('feeTerms')}
-          </Text>
+          <Caption>{t('feeTerms')}</Caption>
           <MethodChoice use="paying" value={methodId} onChange={setMethodId} />
         </Section>
       )}

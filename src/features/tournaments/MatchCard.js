@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card.js';
 import { Row } from '../../components/Row.js';
-import { Text } from '../../components/Text.js';
+import { Caption, Text } from '../../components/Text.js';
 import { joinFacts } from '../../lib/format.js';
 import { colors, size, space } from '../../theme/tokens.js';
 import { TeamRow } from './TeamRow.js';
@@ -53,9 +53,7 @@ export function MatchCard({ tournament, match, myEntryId }) {
       aria-label={title}
       style={[styles.match, sidesOf(match).includes(myEntryId) && styles.mine]}
     >
-      <Text variant="caption" tone="muted">
-        {title}
-      </Text>
+      <Caption>{title}</Caption>
       {sidesOf(match).map(sideRow)}
     </Card>
   );

@@ -1,9 +1,9 @@
 import { isCash } from '@basketball/functions/domain/tournaments.js';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card.js';
+import { Figure } from '../../components/Figure.js';
 import { Pill } from '../../components/Pill.js';
-import { Inline, Stack } from '../../components/Stack.js';
-import { Text } from '../../components/Text.js';
+import { Inline } from '../../components/Stack.js';
 import { formatDayAndTime, formatMoney, joinFacts } from '../../lib/format.js';
 
 const TONES = { Open: 'success', Live: 'warning', Completed: 'text', Cancelled: 'muted' };
@@ -29,6 +29,7 @@ export function TournamentCard({ tournament, children, ...props }) {
           value={isCash(tournament) ? formatMoney(tournament.entryFeeCents) : t('labels.free')}
         />
         <Figure
+          tone={isCash(tournament) ? 'accent' : 'muted'}
           label={t('prizePool')}
           value={isCash(tournament) ? formatMoney(tournament.prizeCents) : t('noPrize')}
         />
@@ -37,14 +38,3 @@ export function TournamentCard({ tournament, children, ...props }) {
     </Card>
   );
 }
-
-const Figure = ({ label, value }) => (
-  <Stack gap="none">
-    <Text variant="caption" tone="muted">
-      {label}
-    </Text>
-    <Text variant="number" tone="accent">
-      {value}
-    </Text>
-  </Stack>
-);

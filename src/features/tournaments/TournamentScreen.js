@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice.js';
 import { Screen } from '../../components/Screen.js';
 import { Empty, QueryView } from '../../components/States.js';
-import { Text } from '../../components/Text.js';
+import { Caption } from '../../components/Text.js';
 import { useMyId } from '../../lib/session.js';
 import { usePlayerName } from '../players/labels.js';
 import { useEntryOf, useTournament } from './api.js';
@@ -46,9 +46,7 @@ function Summary({ tournament }) {
   const name = usePlayerName(tournament.hostId);
   return (
     <TournamentCard tournament={tournament}>
-      <Text variant="caption" tone="muted">
-        {t('hostedBy', { name })}
-      </Text>
+      <Caption>{t('hostedBy', { name })}</Caption>
     </TournamentCard>
   );
 }

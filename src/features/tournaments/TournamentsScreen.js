@@ -14,7 +14,7 @@ import { space } from '../../theme/tokens.js';
 import { openHostPortal, useTournaments } from './api.js';
 import { TournamentCard } from './TournamentCard.js';
 
-const FILTERS = { shelf: [...STATUSES, 'mine'], entryType: ['all', ...ENTRY_TYPES] };
+const FILTERS = { entryType: ['all', ...ENTRY_TYPES], shelf: [...STATUSES, 'mine'] };
 
 export function TournamentsScreen({ navigation }) {
   const { t } = useTranslation('tournaments');
@@ -24,10 +24,11 @@ export function TournamentsScreen({ navigation }) {
 
   return (
     <Screen title={t('title')} scroll={false}>
-      <Stack gap="none" style={styles.filters}>
+      <Stack gap="xs" style={styles.filters}>
         {Object.entries(FILTERS).map(([name, values]) => (
           <Segments
             key={name}
+            boxed={name === 'entryType'}
             label={t(`filters.${name}`)}
             options={values.map((value) => ({ value, label: t(`labels.${value}`) }))}
             value={filters[name]}

@@ -6,7 +6,7 @@ import { Card } from '../../components/Card.js';
 import { ErrorNotice, Notice } from '../../components/Notice.js';
 import { Pill } from '../../components/Pill.js';
 import { Inline, Stack } from '../../components/Stack.js';
-import { Text } from '../../components/Text.js';
+import { Caption, Text } from '../../components/Text.js';
 import { formatDay, formatMoney, joinFacts } from '../../lib/format.js';
 import { claimPrize } from './api.js';
 import { OnlineButton } from './OnlineButton.js';
@@ -55,9 +55,7 @@ function Claim({ payout, account, isNext }) {
       />
       {account && (
         <Inline spread wrap>
-          <Text variant="caption" tone="muted">
-            {t('sentTo', { account: account.label })}
-          </Text>
+          <Caption>{t('sentTo', { account: account.label })}</Caption>
           <Button kind="link" label={t('changeAccount')} onPress={choose} />
         </Inline>
       )}

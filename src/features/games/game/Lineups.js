@@ -2,7 +2,7 @@ import { PROVISIONAL_GAMES, winChance } from '@basketball/functions/domain/elo.j
 import { teamSize } from '@basketball/functions/domain/modes.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Figure } from '../../../components/Figure.js';
 import { Section } from '../../../components/Section.js';
 import { Stack } from '../../../components/Stack.js';
 import { Unanswered } from '../../../components/States.js';
@@ -71,12 +71,12 @@ function Why({ changes, mode }) {
 function ChangeRow({ change: { won, before, after, k, gamesBefore }, ...row }) {
   const { t } = useTranslation('games');
   const figures = (
-    <Stack gap="none" style={styles.figures}>
-      <Text variant="number" tone={won ? 'success' : 'danger'}>
-        {signed(after - before, won)}
-      </Text>
-      <Text variant="label">{t('why.move', { before, after })}</Text>
-    </Stack>
+    <Figure
+      align="end"
+      tone={won ? 'success' : 'danger'}
+      value={signed(after - before, won)}
+      label={t('why.move', { before, after })}
+    />
   );
   const pace = t('why.inPlay', { game: gamesBefore + 1, k });
   return <PlayerRow detail={pace} right={figures} {...row} />;
@@ -86,5 +86,3 @@ function Rating({ playerId, mode }) {
   const { data } = useModeRating(playerId, mode);
   return <Text variant="number">{data?.rating}</Text>;
 }
-
-const styles = StyleSheet.create({ figures: { alignItems: 'flex-end' } });

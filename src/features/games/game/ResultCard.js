@@ -3,7 +3,7 @@ import { DAILY_LIMIT } from '@basketball/functions/domain/limits.js';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card.js';
 import { Inline, Stack } from '../../../components/Stack.js';
-import { Text } from '../../../components/Text.js';
+import { Caption, Text } from '../../../components/Text.js';
 import { useMyId } from '../../../lib/session.js';
 import { usePlayerName } from '../../players/labels.js';
 import { useProposedScore } from '../api.js';
@@ -56,7 +56,7 @@ function Story({ game, status, now }) {
   const player = actorId === me ? t('players:you') : name;
   const actor = actorId ? player : t('story.moderator');
   return (
-    <Text variant="caption" tone="muted" centered>
+    <Caption centered>
       {t(`story.${key}`, {
         context,
         actor,
@@ -64,7 +64,7 @@ function Story({ game, status, now }) {
         limit: DAILY_LIMIT.games,
         maxCorrections: MAX_CORRECTIONS,
       })}
-    </Text>
+    </Caption>
   );
 }
 

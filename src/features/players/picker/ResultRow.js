@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Avatar } from '../../../components/Avatar.js';
 import { Button } from '../../../components/Button.js';
+import { Figure } from '../../../components/Figure.js';
 import { Icon } from '../../../components/Icon.js';
 import { Row } from '../../../components/Row.js';
-import { Inline, Stack } from '../../../components/Stack.js';
-import { Text } from '../../../components/Text.js';
+import { Inline } from '../../../components/Stack.js';
 import { joinFacts } from '../../../lib/format.js';
 import { colors, space } from '../../../theme/tokens.js';
 import { playerQuery } from '../api.js';
@@ -46,7 +46,7 @@ export function ResultRow({ person, isTyping, isBlocked, isActive, isChecked, on
       onPress={onPress}
       right={
         <Inline gap="md">
-          {bestRating && <BestRating {...bestRating} />}
+          {bestRating && <Figure align="end" value={bestRating.rating} label={bestRating.mode} />}
           {isCheckbox && (
             <Icon
               name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
@@ -58,15 +58,6 @@ export function ResultRow({ person, isTyping, isBlocked, isActive, isChecked, on
     />
   );
 }
-
-const BestRating = ({ rating, mode }) => (
-  <Stack gap="none" style={styles.rating}>
-    <Text variant="number">{rating}</Text>
-    <Text variant="tab" tone="muted">
-      {mode}
-    </Text>
-  </Stack>
-);
 
 function UnblockButton({ person }) {
   const { t } = useTranslation('search');
@@ -85,5 +76,4 @@ function UnblockButton({ person }) {
 const styles = StyleSheet.create({
   row: { paddingHorizontal: space.lg },
   active: { backgroundColor: colors.accentWash },
-  rating: { alignItems: 'flex-end' },
 });

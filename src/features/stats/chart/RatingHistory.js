@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Inline } from '../../../components/Stack.js';
 import { Empty, QueryView } from '../../../components/States.js';
-import { Text } from '../../../components/Text.js';
+import { Caption, Text } from '../../../components/Text.js';
 import { formatDay } from '../../../lib/format.js';
 import { signed } from '../../games/labels.js';
 import { useResults } from '../api.js';
@@ -54,9 +54,7 @@ function Chart({ results }) {
         <Text variant="label" tone={resultTone(to >= from)}>
           {t('chart.change', { change: signed(to - from), count })}
         </Text>
-        <Text variant="caption" tone="muted">
-          {[...days].join(' – ')}
-        </Text>
+        <Caption>{[...days].join(' – ')}</Caption>
       </Inline>
       <LineChart
         label={t('chart.spoken', { from, to, count })}
