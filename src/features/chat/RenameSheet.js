@@ -1,5 +1,3 @@
-import { MAX_LENGTH } from '@basketball/functions/domain/limits.js';
-import { cleanLine } from '@basketball/functions/domain/text.js';
 import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +5,7 @@ import { Button } from '../../components/Button.js';
 import { ErrorNotice } from '../../components/Notice.js';
 import { Sheet } from '../../components/Sheet.js';
 import { FormTextField } from '../../components/TextField.js';
+import { lineRules } from '../../lib/lineRules.js';
 import { renameGroup } from './api.js';
 
 export function RenameSheet({ conversation, onClose }) {
@@ -18,12 +17,6 @@ export function RenameSheet({ conversation, onClose }) {
   });
   const submit = handleSubmit(({ name }) => rename.mutate(name));
 
-  function validate(typed) {
-    const { length } = cleanLine(typed);
-    if (length === 0) return t('nameNeeded');
-    return length <= MAX_LENGTH.label || t('tooLong', { limit: MAX_LENGTH.label });
-  }
-
   return (
     <Sheet title={t('menu.rename')} onClose={onClose}>
       <FormTextField
@@ -31,7 +24,7 @@ export function RenameSheet({ conversation, onClose }) {
         name="name"
         label={t('groupName')}
         hint={t('menu.renameHint')}
-        rules={{ validate }}
+        rules={lineRules(t('nameNeeded'))}
         autoFocus
         onSubmitEditing={submit}
       />

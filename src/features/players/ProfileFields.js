@@ -1,12 +1,11 @@
-import { MAX_LENGTH } from '@basketball/functions/domain/limits.js';
 import { NAME_LENGTH, nameProblem } from '@basketball/functions/domain/names.js';
-import { cleanLine } from '@basketball/functions/domain/text.js';
 import { useQuery } from '@tanstack/react-query';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { SelectField } from '../../components/SelectField.js';
 import { QueryView } from '../../components/States.js';
 import { FormTextField } from '../../components/TextField.js';
+import { lineRules } from '../../lib/lineRules.js';
 import { PhotoField } from './PhotoField.js';
 
 // The list is large, and few screens need it.
@@ -50,13 +49,7 @@ export function ProfileFields({ control, photoUrl }) {
         control={control}
         name="city"
         label={t('city')}
-        rules={{
-          validate: (typed) => Boolean(cleanLine(typed)) || t('refusals.unknown-city'),
-          maxLength: {
-            value: MAX_LENGTH.label,
-            message: t('tooLong', { limit: MAX_LENGTH.label }),
-          },
-        }}
+        rules={lineRules(t('refusals.unknown-city'))}
         autoCapitalize="words"
       />
     </>

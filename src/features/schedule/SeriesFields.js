@@ -1,6 +1,4 @@
-import { MAX_LENGTH } from '@basketball/functions/domain/limits.js';
 import { WEEKDAYS_FROM_MONDAY, endDateProblem } from '@basketball/functions/domain/series.js';
-import { cleanLine } from '@basketball/functions/domain/text.js';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DateField } from '../../components/DateField';
@@ -9,6 +7,7 @@ import { ModeSegments } from '../../components/Segments.js';
 import { SelectField } from '../../components/SelectField.js';
 import { QueryView } from '../../components/States.js';
 import { FormTextField } from '../../components/TextField.js';
+import { lineRules } from '../../lib/lineRules.js';
 import { useTimeZones } from './api.js';
 import { fromWallClock, fromWeekday, toDateString, toTimeString } from './calendar.js';
 import { DayChips } from './DayChips.js';
@@ -28,13 +27,13 @@ export const SeriesFields = ({ control }) => (
 
 function LineField({ control, name }) {
   const { t } = useTranslation('schedule');
-  const validate = (typed) => {
-    const { length } = cleanLine(typed);
-    if (length === 0) return t(`missing.${name}`);
-    return length <= MAX_LENGTH.label || t('tooLong', { limit: MAX_LENGTH.label });
-  };
   return (
-    <FormTextField control={control} name={name} label={t(`fields.${name}`)} rules={{ validate }} />
+    <FormTextField
+      control={control}
+      name={name}
+      label={t(`fields.${name}`)}
+      rules={lineRules(t(`missing.${name}`))}
+    />
   );
 }
 
