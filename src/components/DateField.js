@@ -1,8 +1,8 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { Platform, StyleSheet } from 'react-native';
-import { formatDay, formatTime } from '../lib/format.js';
+import { formatDay, formatTimeOfDay } from '../lib/format.js';
 import { colors, size } from '../theme/tokens.js';
-import { Field, FieldButton } from './Field.js';
+import { FieldFrame, FieldButton } from './FieldFrame.js';
 
 /**
  * Changes the date or the time of day of `value`, as `mode` says, and keeps the other. They are two
@@ -11,7 +11,7 @@ import { Field, FieldButton } from './Field.js';
 export function DateField({ label, mode, value, onChange, error, hint, fill }) {
   const picker = { mode, value, onValueChange: (_event, picked) => onChange(picked) };
   return (
-    <Field label={label} error={error} hint={hint} fill={fill}>
+    <FieldFrame label={label} error={error} hint={hint} fill={fill}>
       {Platform.OS === 'ios' ? (
         <DateTimePicker
           {...picker}
@@ -23,12 +23,12 @@ export function DateField({ label, mode, value, onChange, error, hint, fill }) {
       ) : (
         <FieldButton
           label={label}
-          value={mode === 'date' ? formatDay(value) : formatTime(value)}
+          value={mode === 'date' ? formatDay(value) : formatTimeOfDay(value)}
           icon={mode === 'date' ? 'calendar-outline' : 'time-outline'}
           onPress={() => DateTimePickerAndroid.open(picker)}
         />
       )}
-    </Field>
+    </FieldFrame>
   );
 }
 

@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 import { useState } from 'react';
 import { StyleSheet, unstable_createElement as createElement } from 'react-native-web';
 import { colors, space, typography } from '../theme/tokens.js';
-import { Field, fieldStyles } from './Field.js';
+import { FieldFrame, fieldStyles } from './FieldFrame.js';
 
 export function DateField({ label, mode, value, onChange, error, hint, fill }) {
   // A half-typed date is no date yet, so the text is held here until the field is left.
@@ -17,7 +17,7 @@ export function DateField({ label, mode, value, onChange, error, hint, fill }) {
   };
 
   return (
-    <Field label={label} error={error} hint={hint} fill={fill}>
+    <FieldFrame label={label} error={error} hint={hint} fill={fill}>
       {createElement('input', {
         type: mode,
         'aria-label': label,
@@ -26,7 +26,7 @@ export function DateField({ label, mode, value, onChange, error, hint, fill }) {
         onBlur: () => setTyped(null),
         style: [fieldStyles.box, typography.input, styles.input],
       })}
-    </Field>
+    </FieldFrame>
   );
 }
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { filterOptions } from '../lib/filterOptions.js';
 import { space } from '../theme/tokens.js';
-import { Field, FieldButton } from './Field.js';
+import { FieldFrame, FieldButton } from './FieldFrame.js';
 import { Icon } from './Icon.js';
 import { Row } from './Row.js';
 import { Sheet } from './Sheet.js';
@@ -18,7 +18,7 @@ export function SelectField({ label, options, value, onChange, error, hint, disa
     onChange(option.value);
   };
   return (
-    <Field label={label} error={error} hint={hint}>
+    <FieldFrame label={label} error={error} hint={hint}>
       <FieldButton
         label={label}
         value={options.find((option) => option.value === value)?.label ?? value}
@@ -31,7 +31,7 @@ export function SelectField({ label, options, value, onChange, error, hint, disa
           <OptionList options={options} value={value} onChoose={choose} />
         </Sheet>
       )}
-    </Field>
+    </FieldFrame>
   );
 }
 

@@ -2,12 +2,12 @@ import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { TextInput } from 'react-native-paper';
 import { size, typography } from '../theme/tokens.js';
-import { Field } from './Field.js';
+import { FieldFrame } from './FieldFrame.js';
 
 /** With `bare`, the label is the placeholder, as in a search box. Other props are TextInput's. */
 export function TextField({ label, bare, error, hint, fill, style, ...props }) {
   return (
-    <Field label={bare ? undefined : label} error={error} hint={hint} fill={fill}>
+    <FieldFrame label={bare ? undefined : label} error={error} hint={hint} fill={fill}>
       <TextInput
         mode="outlined"
         accessibilityLabel={label}
@@ -17,7 +17,7 @@ export function TextField({ label, bare, error, hint, fill, style, ...props }) {
         style={[typography.input, !props.multiline && styles.line, style]}
         {...props}
       />
-    </Field>
+    </FieldFrame>
   );
 }
 

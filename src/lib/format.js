@@ -7,7 +7,7 @@ import i18next from 'i18next';
 
 const NEAR_DAYS = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
 
-export const formatTime = (instant) => format(instant, 'p');
+export const formatTimeOfDay = (instant) => format(instant, 'p');
 
 /** "Today", "Mon, Mar 8", or "Mar 8, 2025" in another year. */
 export function formatDay(instant, now = Date.now()) {
@@ -17,7 +17,7 @@ export function formatDay(instant, now = Date.now()) {
 }
 
 export const formatDayAndTime = (instant, now) =>
-  i18next.t('time.dayAndTime', { day: formatDay(instant, now), time: formatTime(instant) });
+  i18next.t('time.dayAndTime', { day: formatDay(instant, now), time: formatTimeOfDay(instant) });
 
 /** "Just now" or "5 minutes ago". */
 export const formatAgo = (instant, now) =>

@@ -6,7 +6,7 @@ import { Avatar } from '../../components/Avatar.js';
 import { Card } from '../../components/Card.js';
 import { Inline, Stack } from '../../components/Stack.js';
 import { Caption, Text } from '../../components/Text.js';
-import { formatDay, formatTime } from '../../lib/format.js';
+import { formatDay, formatTimeOfDay } from '../../lib/format.js';
 import { useMyId } from '../../lib/session.js';
 import { usePlayerName } from '../players/labels.js';
 import { PlayerAvatar } from '../players/PlayerRow.js';
@@ -46,7 +46,7 @@ export function InboxRow({ entry, blockedIds, now, onPress }) {
             </Text>
             <Caption>
               {isSameDay(lastMessageAt, now)
-                ? formatTime(lastMessageAt)
+                ? formatTimeOfDay(lastMessageAt)
                 : formatDay(lastMessageAt, now)}
             </Caption>
           </Inline>

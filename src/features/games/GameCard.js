@@ -12,7 +12,7 @@ import { colors } from '../../theme/tokens.js';
 import { usePlayerName } from '../players/labels.js';
 import { scoreLine, timeLeft } from './labels.js';
 import { isTurnOf, seenBy, statusAt } from './sides.js';
-import { StatusPill } from './StatusPill.js';
+import { GameStatus } from './GameStatus.js';
 
 /** A game in a list, from the side of `playerId`. It names one opponent, since each costs a read. */
 export function GameCard({ game, playerId }) {
@@ -46,7 +46,7 @@ export function GameCard({ game, playerId }) {
           {isMyTurn ? (
             <Pill action label={t('card.review')} />
           ) : (
-            <StatusPill status={status} unsent={unsent} />
+            <GameStatus status={status} unsent={unsent} />
           )}
         </Stack>
       }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { Field } from '../../components/Field.js';
+import { FieldFrame } from '../../components/FieldFrame.js';
 import { Inline, Stack } from '../../components/Stack.js';
 import { Text } from '../../components/Text.js';
 import { colors, glow, maxTextScale, radius, size, space, typography } from '../../theme/tokens.js';
@@ -41,7 +41,7 @@ export function ScoreFields({ form: { control, setFocus }, mode, own, other, aut
   const ours = useController({ control, name: own });
   const theirs = useController({ control, name: other });
   return (
-    <Field error={(ours.fieldState.error ?? theirs.fieldState.error)?.message}>
+    <FieldFrame error={(ours.fieldState.error ?? theirs.fieldState.error)?.message}>
       <Sides>
         <Side title={sideTitle('own', mode)}>
           <ScoreInput
@@ -57,7 +57,7 @@ export function ScoreFields({ form: { control, setFocus }, mode, own, other, aut
           <ScoreInput controller={theirs} aria-label={t('otherScore')} returnKeyType="done" />
         </Side>
       </Sides>
-    </Field>
+    </FieldFrame>
   );
 }
 

@@ -2,7 +2,7 @@ import { WEEKDAYS_FROM_MONDAY, endDateProblem } from '@basketball/functions/doma
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DateField } from '../../components/DateField';
-import { Field } from '../../components/Field.js';
+import { FieldFrame } from '../../components/FieldFrame.js';
 import { ModeSegments } from '../../components/Segments.js';
 import { SelectField } from '../../components/SelectField.js';
 import { QueryView } from '../../components/States.js';
@@ -48,9 +48,9 @@ function useField(control, name, validate) {
 function ModeField({ control }) {
   const mode = useField(control, 'mode');
   return (
-    <Field label={mode.label}>
+    <FieldFrame label={mode.label}>
       <ModeSegments value={mode.value} onChange={mode.onChange} />
-    </Field>
+    </FieldFrame>
   );
 }
 
@@ -63,14 +63,14 @@ function WeekdaysField({ control }) {
       ? value.filter((other) => other !== weekday)
       : [...value, weekday].sort();
   return (
-    <Field label={label} error={error}>
+    <FieldFrame label={label} error={error}>
       <DayChips
         label={label}
         days={WEEKDAYS_FROM_MONDAY.map(fromWeekday)}
         isChecked={(day) => value.includes(day.getDay())}
         onPress={(day) => onChange(toggle(day.getDay()))}
       />
-    </Field>
+    </FieldFrame>
   );
 }
 

@@ -1,7 +1,7 @@
 import { WEEKDAYS_FROM_MONDAY } from '@basketball/functions/domain/series.js';
 import { format } from 'date-fns/format';
 import i18next from 'i18next';
-import { formatTime } from '../../lib/format.js';
+import { formatTimeOfDay } from '../../lib/format.js';
 import {
   DAYS_PER_WEEK,
   fromWallClock,
@@ -15,7 +15,7 @@ export const zoneLabel = (timeZone) => timeZone.replace(/_/g, ' ');
 const inZone = (days, time, timeZone) =>
   i18next.t('schedule:inZone', {
     days,
-    time: formatTime(fromWallClock({ time })),
+    time: formatTimeOfDay(fromWallClock({ time })),
     place: zoneLabel(timeZone).split('/').at(-1),
   });
 

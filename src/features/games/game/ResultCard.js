@@ -12,7 +12,7 @@ import { useRatingChanges } from '../ratingsApi.js';
 import { Score, Sides } from '../Scoreboard.js';
 import { statusAt } from '../sides.js';
 import { Stakes } from '../Stakes.js';
-import { StatusPill } from '../StatusPill.js';
+import { GameStatus } from '../GameStatus.js';
 
 /** The scoreboard, where the game stands, and what it means for your rating. */
 export function ResultCard({ game, now }) {
@@ -26,7 +26,7 @@ export function ResultCard({ game, now }) {
         ))}
       </Sides>
       <Stack gap="sm" centered aria-live="polite">
-        <StatusPill status={status} unsent={status === 'Pending' ? game.unsent : undefined} />
+        <GameStatus status={status} unsent={status === 'Pending' ? game.unsent : undefined} />
         <Story game={game} status={status} now={now} />
       </Stack>
       {status === 'Disputed' && <Objection game={game} />}

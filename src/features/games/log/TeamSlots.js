@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Field } from '../../../components/Field.js';
+import { FieldFrame } from '../../../components/FieldFrame.js';
 import { Icon } from '../../../components/Icon.js';
 import { Stack } from '../../../components/Stack.js';
 import { Text } from '../../../components/Text.js';
@@ -13,7 +13,7 @@ import { usePlayerName } from '../../players/labels.js';
 export function TeamSlots({ team: { side, title, playerIds, vacancies, error, remove }, onAdd }) {
   const { t } = useTranslation('games');
   return (
-    <Field fill error={error}>
+    <FieldFrame fill error={error}>
       <Stack gap="xs" role="group" aria-label={title}>
         {playerIds.map((playerId) => (
           <TakenSlot key={playerId} playerId={playerId} onRemove={() => remove(playerId)} />
@@ -32,7 +32,7 @@ export function TeamSlots({ team: { side, title, playerIds, vacancies, error, re
           </Touchable>
         ))}
       </Stack>
-    </Field>
+    </FieldFrame>
   );
 }
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button.js';
 import { Chip } from '../../../components/Chip.js';
 import { DateField } from '../../../components/DateField';
-import { Field } from '../../../components/Field.js';
+import { FieldFrame } from '../../../components/FieldFrame.js';
 import { Inline, Stack } from '../../../components/Stack.js';
 import { FormTextField } from '../../../components/TextField.js';
 import { filterOptions } from '../../../lib/filterOptions.js';
@@ -27,7 +27,7 @@ export function WhenAndWhere({ form: { control, setValue }, game, knownGames }) 
 
   return (
     <>
-      <Field error={fieldState.error?.message}>
+      <FieldFrame error={fieldState.error?.message}>
         <Inline gap="md">
           <DateField mode="date" label={t('log.date')} {...when} />
           <DateField mode="time" label={t('log.time')} {...when} />
@@ -35,7 +35,7 @@ export function WhenAndWhere({ form: { control, setValue }, game, knownGames }) 
         {field.value !== null && (
           <Button kind="link" label={t('log.useNow')} onPress={() => field.onChange(null)} />
         )}
-      </Field>
+      </FieldFrame>
       <Stack gap="sm">
         <FormTextField
           control={control}

@@ -12,7 +12,7 @@ const LOOKS = {
 };
 
 /** A game's status, or else how its `unsent` change is faring. */
-export function StatusPill({ status, unsent }) {
+export function GameStatus({ status, unsent }) {
   const { t } = useTranslation('games');
   const delivery = unsent && (unsent.refusal ? 'Refused' : 'Queued');
   const shown = delivery ?? status;

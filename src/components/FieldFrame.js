@@ -7,7 +7,7 @@ import { Touchable } from './Touchable.js';
 import { useTranslation } from 'react-i18next';
 
 /** A control with its label above, and its error or hint below. */
-export function Field({ label, error, hint, fill, children }) {
+export function FieldFrame({ label, error, hint, fill, children }) {
   return (
     <Stack gap="xs" fill={fill}>
       {Boolean(label) && (
