@@ -43,7 +43,7 @@ test('a group hides a player you blocked, even once they leave, and closes when 
   await pest.call('leaveGroup', { conversationId });
 
   const page = await openApp(ana, '/inbox');
-  await text(page, `${ben.displayName}: Court 2`).click();
+  await button(page, new RegExp(`${ben.displayName}: Court 2`)).click();
   await field(page, 'Message').fill('On my way');
   await field(page, 'Message').press('Enter');
   await expect(text(page, /^Sent$/)).toBeVisible();
