@@ -27,10 +27,11 @@ export async function readGames(reader, gameIds) {
 
 export const readGame = async (reader, gameId) => (await readGames(reader, [gameId]))[0];
 
-/** A game that the caller is named in. */
-export async function requireOwnGame(reader, gameId, playerId) {
-  const game = await readGame(reader, gameId);
+export function requireNamedIn(game, playerId) {
   if (!game) throw notFound('game-not-found');
   if (!playersOf(game).includes(playerId)) throw denied('not-in-game');
   return game;
 }
+
+export const requireOwnGame = async (reader, gameId, playerId) =>
+  requireNamedIn(await readGame(reader, gameId), playerId);

@@ -1,12 +1,13 @@
 import { onCall } from 'firebase-functions/https';
 import { z } from 'zod';
+import { db } from './admin.js';
 import { doc } from './firestore.js';
 import { asRefusal, denied, unauthenticated } from './refusals.js';
 import { parseInput } from './schemas.js';
 
 /** A token outlives its deleted user by up to an hour, so the account is what proves a live player. */
-export async function requirePlayerId(authId) {
-  const account = await doc('accounts', authId).get();
+export async function requirePlayerId(authId, reader = db()) {
+  const [account] = await reader.getAll(doc('accounts', authId));
   if (!account.exists) throw denied('no-profile');
   return account.get('playerId');
 }
