@@ -31,6 +31,9 @@ export const aPlayer = (id, displayName, fields) => ({
 export const ME = aPlayer('me', 'Maya Okafor');
 
 notifyManager.setScheduler(queueMicrotask);
+// A timer to collect unused entries would keep Jest from exiting for five minutes.
+for (const kind of ['queries', 'mutations'])
+  queryClient.getDefaultOptions()[kind].gcTime = Infinity;
 
 afterEach(async () => {
   cleanup();
