@@ -5,16 +5,16 @@ import {
   getDocFromServer,
   getDocsFromServer,
   limit,
-  onSnapshot,
   query,
   runTransaction,
   setDoc,
   startAfter,
 } from 'firebase/firestore';
 import { isDenied } from './errors.js';
-import { db } from './firebase.js';
+import { db, isEmulated } from './firebase.js';
 import { live } from './live.js';
 import { request } from './request.js';
+import { watchEmulator, watchServer } from './snapshots.js';
 
 // A path is a list of segments. Each is escaped, since an id can come from a link.
 const joined = (path) => path.map(encodeURIComponent).join('/');
@@ -43,16 +43,10 @@ const fetchList = (path, constraints) =>
 
 export const readList = (path, ...constraints) => fetchList(path, constraints).then(rowsOf);
 
-// With no connection, Firestore's memory cache reports whatever it has not seen as missing.
+const watch = isEmulated ? watchEmulator : watchServer;
+
 const liveFromServer = (target, read) =>
-  live((onData, onError) =>
-    onSnapshot(
-      target(),
-      { includeMetadataChanges: true },
-      (snapshot) => snapshot.metadata.fromCache || onData(read(snapshot)),
-      onError,
-    ),
-  );
+  live((onData, onError) => watch(target(), (snapshot) => onData(read(snapshot)), onError));
 
 /** `useQuery` options for a document that stays current. Your own writes show before they land. */
 export const liveDoc = (path, trim = (data) => data) =>
