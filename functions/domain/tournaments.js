@@ -10,11 +10,16 @@ export const FINISHED = ['Completed', 'Cancelled'];
 export const ENTRY_TYPES = ['free', 'cash'];
 export const BRACKET_SIZES = [4, 8, 16, 32];
 export const MAX_HOSTED = 20;
+export const ABANDONED_AFTER = 30 * DAY;
 const START_WINDOW = { behind: HOUR, ahead: 730 * DAY };
 
 export const isCash = (tournament) => tournament.entryType === 'cash';
 
 export const isShortHanded = ({ mode }, { playerIds }) => playerIds.length < teamSize(mode);
+
+/** `signsOfLife` are its start time, and the times at which its bracket changed. */
+export const isAbandoned = ({ status }, signsOfLife, now) =>
+  UNFINISHED.includes(status) && now - Math.max(...signsOfLife) >= ABANDONED_AFTER;
 
 export function requireStatus(tournament, ...allowed) {
   if (allowed.includes(tournament.status)) return;

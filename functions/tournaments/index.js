@@ -1,1 +1,2 @@
+export { cancelAbandoned } from './cancelAbandoned.js';
 export { changeEntry, enterTournament } from './entries.js';

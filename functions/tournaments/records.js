@@ -14,13 +14,15 @@ const COLLECTIONS = {
   payouts: 'payouts',
 };
 
+export const recordsOf = (tournamentId, part) =>
+  collection(COLLECTIONS[part]).where('tournamentId', '==', tournamentId);
+
 /** A tournament with the named lists of its records: entries, matches, payments or payouts. */
 export async function readTournament(transaction, tournamentId, ...parts) {
   const state = { tournament: dataOf(await transaction.get(doc('tournaments', tournamentId))) };
   if (!state.tournament) throw notFound('no-tournament');
   for (const part of parts) {
-    const query = collection(COLLECTIONS[part]).where('tournamentId', '==', tournamentId);
-    state[part] = (await transaction.get(query)).docs.map(dataOf);
+    state[part] = (await transaction.get(recordsOf(tournamentId, part))).docs.map(dataOf);
   }
   return state;
 }
