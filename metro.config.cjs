@@ -7,6 +7,8 @@ const config = getDefaultConfig(__dirname);
 const settings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
 config.cacheVersion = JSON.stringify(settings.sort());
 
+if (process.env.EXPO_PUBLIC_EMULATORS) config.resolver.sourceExts.unshift('emulator.js');
+
 const isUnused = (name, platform) =>
   // Paper's default icon set, where the app draws another.
   name.endsWith('vector-icons/MaterialCommunityIcons') ||

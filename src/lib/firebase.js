@@ -18,8 +18,6 @@ const { config, emulators } = backendSettings({
   emulators: process.env.EXPO_PUBLIC_EMULATORS,
 });
 
-export const isEmulated = Boolean(emulators);
-
 export const functionsUrl = emulators
   ? `http://${emulators.host}:${emulators.functions}/${config.projectId}/${REGION}`
   : `https://${REGION}-${config.projectId}.cloudfunctions.net`;

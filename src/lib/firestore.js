@@ -11,10 +11,10 @@ import {
   startAfter,
 } from 'firebase/firestore';
 import { isDenied } from './errors.js';
-import { db, isEmulated } from './firebase.js';
+import { db } from './firebase.js';
 import { live } from './live.js';
 import { request } from './request.js';
-import { watchEmulator, watchServer } from './snapshots.js';
+import { watch } from './snapshots';
 
 // A path is a list of segments. Each is escaped, since an id can come from a link.
 const joined = (path) => path.map(encodeURIComponent).join('/');
@@ -42,8 +42,6 @@ const fetchList = (path, constraints) =>
   request(() => getDocsFromServer(queryAt(path, constraints)));
 
 export const readList = (path, ...constraints) => fetchList(path, constraints).then(rowsOf);
-
-const watch = isEmulated ? watchEmulator : watchServer;
 
 const liveFromServer = (target, read) =>
   live((onData, onError) => watch(target(), (snapshot) => onData(read(snapshot)), onError));
