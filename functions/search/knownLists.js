@@ -12,12 +12,12 @@ export const readList = async (ownerId, kind) => ({
   people: (await listRef(ownerId, kind).get()).get('people') ?? {},
 });
 
-const writeList = (writer, { ownerId, kind }, people, playerIds) =>
-  writer.set(
-    listRef(ownerId, kind),
-    { ownerId, kind, people: Object.fromEntries(people), playerIds },
-    { merge: true },
-  );
+function writeList(writer, { ownerId, kind }, people, playerIds) {
+  const list = { ownerId, kind, people: Object.fromEntries(people), playerIds };
+  // A device asks only for the lists whose revision has passed that of its copy.
+  const revision = FieldValue.increment(1);
+  writer.set(listRef(ownerId, kind), { ...list, revision }, { merge: true });
+}
 
 export function removeFromList(writer, list, playerIds) {
   const people = playerIds.map((playerId) => [playerId, FieldValue.delete()]);

@@ -12,3 +12,9 @@ export const queryClient = new QueryClient({
     hydrate: { queries: { gcTime: keptOnDevice.gcTime } },
   },
 });
+
+/** Reads again whatever starts with `queryKey`. Invalidating alone would let a first read stand. */
+export async function refresh(queryKey) {
+  await queryClient.cancelQueries({ queryKey });
+  await queryClient.invalidateQueries({ queryKey });
+}

@@ -122,6 +122,9 @@ test('picking several makes a group, once a blocked player is unblocked', async 
   await button(page, `Unblock ${foe.displayName}`).click();
   await resultFor(page, foe).click();
   await expect(button(page, /^Remove /)).toHaveCount(2);
+  await button(page, 'Back').click();
+  await expect(text(page, 'Discard your changes?')).toBeVisible();
+  await button(page, 'Close').click();
 
   await button(page, 'Create group').click();
   await expect(field(page, 'Message')).toBeVisible();

@@ -19,7 +19,11 @@ export const test = base.extend({
       return page;
     });
 
-    await Promise.all(contexts.map((context) => context.close()));
+    for (const context of contexts) {
+      // A route that is still fetching would fail the test as its context closes.
+      await context.unrouteAll({ behavior: 'ignoreErrors' });
+      await context.close();
+    }
     await closeClients();
     expect(crashes).toEqual([]);
   },

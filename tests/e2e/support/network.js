@@ -25,6 +25,13 @@ export async function stallRequests(page) {
   };
 }
 
+/** Requests to `url` reach the server, and their replies are lost on the way back. */
+export const loseReplies = (page, url) =>
+  page.context().route(url, async (route) => {
+    await route.fetch();
+    await route.abort();
+  });
+
 export async function goOnline(page) {
   await page.context().setOffline(false);
   await page.context().unrouteAll({ behavior: 'ignoreErrors' });
@@ -33,3 +40,5 @@ export async function goOnline(page) {
 /** The cache is saved about once a second, so a test waits for this before it restarts the app. */
 export const savedOnDevice = (page, words) =>
   page.waitForFunction((wanted) => JSON.stringify(localStorage).includes(wanted), words);
+
+export const deviceStorage = (page) => page.evaluate(() => JSON.stringify(localStorage));
