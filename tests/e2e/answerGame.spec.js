@@ -6,6 +6,7 @@ import { logGame, newPlayers, playGame } from '../support/players.js';
 import { button, field, section, sheet, tab, text } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
 import { fillScores, gamesIn, loggedBy } from './support/games.js';
+import { goOffline } from './support/network.js';
 
 test('acceptance 2: an approval moves both ratings, and both sides rate sportsmanship', async ({
   openApp,
@@ -137,4 +138,22 @@ test("Home's overflow pages to its end, and others see only verified games", asy
   await expect(section(outside, 'Winner')).toContainText('1000 → 1016');
   await outside.goto(`/games/${pendingIds[0]}`);
   await expect(text(outside, "This game isn't open to you")).toBeVisible();
+});
+
+test("history follows the other side's answers, and your own before they are sent", async ({
+  openApp,
+}) => {
+  const [a, b] = await newPlayers(2);
+  const gameId = await logGame([a], [b], { scoreB: 3 });
+  await logGame([b], [a], { scoreB: 4 });
+  const page = await openApp(a, `/players/${a.playerId}/games`);
+  await expect(button(page, /21–3/)).toContainText('Pending');
+  await b.call('respondToGame', { gameId, decision: 'approve' });
+  await expect(button(page, /21–3/)).toContainText('Verified');
+
+  await button(page, /4–21/).click();
+  await goOffline(page);
+  await button(page, 'Approve').click();
+  await button(page, 'Back').click();
+  await expect(button(page, /4–21/)).toContainText('Queued');
 });

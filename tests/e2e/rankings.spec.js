@@ -38,6 +38,21 @@ test('acceptance 6: a player is on the 2v2 Global board after a fifth verified g
   await expect(pinnedRow(page)).toHaveAccessibleName(/^You, rank \d+, rating 1067, won 5, lost 0/);
 });
 
+test('an approval that lands while the board is loading is not missed', async ({ openApp }) => {
+  const [player, rival] = await newPlayers(2);
+  const page = await openApp(player);
+  const asked = new Promise((hold) => page.route('**/getLeaderboard', hold, { times: 1 }));
+  await expect(text(page, player.displayName)).toBeVisible();
+  await tab(page, 'Rankings').click();
+  const route = await asked;
+  const outdated = await route.fetch();
+
+  await playGame([player], [rival]);
+  await savedOnDevice(page, ':1016');
+  await route.fulfill({ response: outdated });
+  await expect(pinnedRow(page)).toContainText('4 more games to be ranked');
+});
+
 test('a long board pages, finds you, and is still there after a restart with no signal', async ({
   openApp,
 }) => {

@@ -13,6 +13,7 @@ import { space } from '../../theme/tokens.js';
 import { usePlayerName } from '../players/labels.js';
 import { useGameHistory } from './api.js';
 import { GameCard } from './GameCard.js';
+import { useUnsentGames } from './outboxApi.js';
 
 export function GameHistoryScreen({ route: { params } }) {
   const { t } = useTranslation('games');
@@ -28,6 +29,8 @@ export function GameHistoryScreen({ route: { params } }) {
     mode,
     statuses: shownStatus ? [shownStatus] : STATUSES,
   });
+  const unsent = useUnsentGames();
+  const asLastAnswered = (game) => unsent.find(({ id }) => id === game.id) ?? game;
   const emptyHint = isMine ? 'home.emptyHint' : 'history.noneVerified';
 
   return (
@@ -43,7 +46,7 @@ export function GameHistoryScreen({ route: { params } }) {
       <QueryList
         key={`${mode} ${status}`}
         query={history}
-        renderRow={(game) => <GameCard game={game} playerId={playerId} />}
+        renderRow={(game) => <GameCard game={asLastAnswered(game)} playerId={playerId} />}
         empty={
           <Empty
             icon="basketball-outline"

@@ -1,10 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { and, limit, or, orderBy, where } from 'firebase/firestore';
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
+import { useRefreshOnChange } from '../../hooks/useRefreshOnChange.js';
 import { call } from '../../lib/call.js';
 import { isTransient } from '../../lib/errors.js';
 import { liveDoc, liveList, pagedList } from '../../lib/firestore.js';
-import { keptOnDevice, queryClient } from '../../lib/queryClient.js';
+import { keptOnDevice, queryClient, refresh } from '../../lib/queryClient.js';
 import { useMyId } from '../../lib/session.js';
 
 export const LIST_LENGTH = { toAnswer: 10, awaited: 4, results: 4, recent: 20, history: 15 };
@@ -32,8 +33,11 @@ export const useMyGames = (list) =>
 export function useGameHistory({ playerId, mode, statuses }) {
   const inMode = mode ? [where('mode', '==', mode)] : [];
   const filter = and(onEitherTeam(playerId), withStatus(...statuses), ...inMode);
+  const queryKey = ['games', 'history', playerId, mode, statuses];
+  // The other side may answer one of your games while the list is open.
+  useRefreshOnChange(queryKey, useMyGames('results').data?.[0]?.closedAt);
   return usePagedQuery({
-    queryKey: ['games', 'history', playerId, mode, statuses],
+    queryKey,
     staleTime: 0,
     ...pagedList(['games'], LIST_LENGTH.history, filter, newestBy('playedAt')),
   });
@@ -71,7 +75,7 @@ export function showClosed(gameId, outcome) {
   queryClient.setQueriesData({ queryKey: ['games', 'mine'] }, (games) => games?.map(close));
 
   const outdated = outcome.status === 'Verified' ? MOVED_BY_APPROVAL : [['games', 'history']];
-  for (const queryKey of outdated) queryClient.invalidateQueries({ queryKey });
+  for (const queryKey of outdated) refresh(queryKey);
 }
 
 const proposedIn = (note) =>

@@ -3,14 +3,12 @@ import { limit, orderBy, serverTimestamp, where } from 'firebase/firestore';
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
 import { isDenied, refusal } from '../../lib/errors.js';
 import { createNow, pagedList, readDoc, readList, removeDoc } from '../../lib/firestore.js';
-import { queryClient } from '../../lib/queryClient.js';
+import { refresh } from '../../lib/queryClient.js';
 import { myId } from '../../lib/session.js';
 import { MediaStore } from '../../services/MediaStore.js';
 
 const PAGE_SIZE = 10;
 const LISTING_PAGE_SIZE = 200;
-
-const refreshHighlights = () => void queryClient.invalidateQueries({ queryKey: ['highlights'] });
 
 /** Everyone's posts, or one player's. Your own list includes those that reports have hidden. */
 const newestBy = (ownerId) => [
@@ -44,12 +42,12 @@ export const useHighlight = (highlightId) =>
 export async function createHighlight(id, fields) {
   const post = { ...fields, reportCount: 0, hidden: false, createdAt: serverTimestamp() };
   await createNow(['highlights', id], post);
-  refreshHighlights();
+  refresh(['highlights']);
 }
 
 export async function deleteHighlight({ id, mediaUrl }) {
   await removeDoc(['highlights', id]);
-  refreshHighlights();
+  refresh(['highlights']);
   await MediaStore.remove(mediaUrl);
 }
 

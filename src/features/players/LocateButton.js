@@ -1,14 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
 import { Button } from '../../components/Button.js';
 import { ErrorNotice } from '../../components/Notice.js';
-import { queryClient } from '../../lib/queryClient.js';
+import { refresh } from '../../lib/queryClient.js';
 import { askForPosition } from './position.js';
 
 /** Asks for the device's position, and reloads whatever had to do without it. */
 export function LocateButton(props) {
   const { mutate, isPending, error } = useMutation({
     mutationFn: askForPosition,
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: ['directory'] }),
+    onSuccess: () => refresh(['directory']),
   });
   return (
     <>

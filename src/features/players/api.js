@@ -3,7 +3,7 @@ import { useQueries, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { call } from '../../lib/call.js';
 import { liveDoc, readDoc, saveNow } from '../../lib/firestore.js';
-import { keptOnDevice, queryClient } from '../../lib/queryClient.js';
+import { keptOnDevice, queryClient, refresh } from '../../lib/queryClient.js';
 import { myId, useMyId } from '../../lib/session.js';
 import { MediaStore } from '../../services/MediaStore.js';
 
@@ -48,7 +48,7 @@ export const createProfile = (profile) => call('createProfile', profile);
 export async function updateProfile(changes) {
   await call('updateProfile', changes);
   // Boards, Nearby and search all depend on a player's name, home and position.
-  queryClient.invalidateQueries({ queryKey: ['directory'] });
+  refresh(['directory']);
 }
 
 /** Replaces a player's photo with `file`, or removes it when that is null. */

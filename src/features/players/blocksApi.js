@@ -1,7 +1,7 @@
 import { where } from 'firebase/firestore';
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
 import { pagedList } from '../../lib/firestore.js';
-import { queryClient } from '../../lib/queryClient.js';
+import { refresh } from '../../lib/queryClient.js';
 import { myId } from '../../lib/session.js';
 import { forgetPerson, rememberPeople, useKnownStore } from './knownPeople.js';
 import { useKnownLists } from './knownPeopleApi.js';
@@ -15,7 +15,7 @@ export function useBlock(playerId) {
   const { isTied, setTied, isSaving } = useTie(BLOCK, playerId, (isBlocked) => {
     if (isBlocked) rememberPeople([playerId], 'blocked');
     else forgetPerson(playerId, 'blocked');
-    queryClient.invalidateQueries({ queryKey: ['blocked'] });
+    refresh(['blocked']);
   });
   return { isBlocked: Boolean(isTied), setBlocked: setTied, isSaving };
 }

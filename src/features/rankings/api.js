@@ -1,8 +1,8 @@
 import { MODES } from '@basketball/functions/domain/modes.js';
 import { useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
 import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn.js';
+import { useRefreshOnChange } from '../../hooks/useRefreshOnChange.js';
 import { accountStore } from '../../lib/accountStore.js';
 import { call } from '../../lib/call.js';
 import { keptOnDevice } from '../../lib/queryClient.js';
@@ -26,20 +26,20 @@ async function fetchPage(filters, previous) {
 
 /** An infinite query of `{ rows, me, region, centre, readAt }`. */
 export function useBoard({ mode, scope }) {
-  const board = usePagedQuery({
-    queryKey: ['directory', 'board', mode, scope],
-    queryFn: ({ pageParam }) => fetchPage({ mode, scope }, pageParam),
-    initialPageParam: null,
-    getNextPageParam: ({ centre, nextCursor }) => nextCursor && { centre, cursor: nextCursor },
-    select: joinPages,
-    ...alwaysChecked,
-  });
-
+  const queryKey = ['directory', 'board', mode, scope];
+  const { data: me } = useMe();
   // An opponent may approve your game while you watch the board.
-  const myRating = useMe().data?.ratings?.[mode];
-  const { refetch } = board;
-  useEffect(() => void refetch({ cancelRefetch: false }), [myRating, refetch]);
-  return useRefetchOnReturn(board);
+  useRefreshOnChange(queryKey, me && (me.ratings?.[mode] ?? null));
+  return useRefetchOnReturn(
+    usePagedQuery({
+      queryKey,
+      queryFn: ({ pageParam }) => fetchPage({ mode, scope }, pageParam),
+      initialPageParam: null,
+      getNextPageParam: ({ centre, nextCursor }) => nextCursor && { centre, cursor: nextCursor },
+      select: joinPages,
+      ...alwaysChecked,
+    }),
+  );
 }
 
 /** A query of the `rows` around your own, with their `readAt`. */
@@ -50,13 +50,11 @@ export const useNeighbours = ({ mode, scope }) =>
     ...alwaysChecked,
   });
 
-/** A query of `{ rank, total }` on a mode's Global board. The rank is null until it is earned. */
-export const useRank = (playerId, mode, { enabled = true } = {}) =>
-  useRefetchOnReturn(
-    useQuery({
-      queryKey: ['directory', 'rank', playerId, mode],
-      queryFn: () => call('getRank', { playerId, mode }),
-      enabled,
-      ...alwaysChecked,
-    }),
+/** A query of a ModeRating's Global `{ rank, total }`. The rank is null until it is earned. */
+export function useRank({ playerId, mode, sortKey }) {
+  const queryKey = ['directory', 'rank', playerId, mode];
+  useRefreshOnChange(queryKey, sortKey);
+  return useRefetchOnReturn(
+    useQuery({ queryKey, queryFn: () => call('getRank', { playerId, mode }), ...alwaysChecked }),
   );
+}

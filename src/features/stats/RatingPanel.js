@@ -15,7 +15,7 @@ import { isPlayed } from './modes.js';
 /** A mode's rating and rank, over the chart in `children` once there is a game to draw. */
 export function RatingPanel({ modeRating, children }) {
   const { t } = useTranslation('stats');
-  const { mode, rating, sortKey } = modeRating;
+  const { mode, rating } = modeRating;
   if (!isPlayed(modeRating)) {
     return (
       <Card>
@@ -36,12 +36,7 @@ export function RatingPanel({ modeRating, children }) {
           <Text variant="score">{rating}</Text>
         </Stack>
         <Stack gap="none" style={styles.rank}>
-          {/* The key has the rank asked for again when the rating moves. */}
-          {gamesLeft > 0 ? (
-            <Unranked gamesLeft={gamesLeft} />
-          ) : (
-            <Rank key={sortKey} modeRating={modeRating} />
-          )}
+          {gamesLeft > 0 ? <Unranked gamesLeft={gamesLeft} /> : <Rank modeRating={modeRating} />}
         </Stack>
       </Inline>
       {children}
@@ -59,9 +54,9 @@ function Unranked({ gamesLeft }) {
   );
 }
 
-function Rank({ modeRating: { playerId, mode } }) {
+function Rank({ modeRating }) {
   const { t } = useTranslation('stats');
-  const { data: place, isError, isFetching, refetch } = useRank(playerId, mode);
+  const { data: place, isError, isFetching, refetch } = useRank(modeRating);
   if (!place && isError) {
     return (
       <Button kind="link" label={t('rank.retry')} busy={isFetching} onPress={() => refetch()} />
