@@ -4,7 +4,7 @@ import { Button } from '../../components/Button.js';
 import { ErrorNotice, Notice } from '../../components/Notice.js';
 import { Inline } from '../../components/Stack.js';
 import { describeError, reasonOf } from '../../lib/errors.js';
-import { editDraft } from './drafts.js';
+import { refusedDraft } from './drafts.js';
 import { useOpenDraft } from './draftStore.js';
 import { Report } from './game/Report.js';
 import { discardUnsent, queueAnswer } from './outboxApi.js';
@@ -22,7 +22,7 @@ export function Refusal({ game, onDiscard }) {
   };
   const edit = () => {
     discard();
-    openDraft(editDraft(game));
+    openDraft(refusedDraft(game));
   };
 
   return (

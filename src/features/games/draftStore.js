@@ -1,7 +1,7 @@
 import { MODES } from '@basketball/functions/domain/modes.js';
 import { accountStore } from '../../lib/accountStore.js';
 import { myId } from '../../lib/session.js';
-import { blankDraft } from './drafts.js';
+import { blankDraft, isDroppedOnLeaving } from './drafts.js';
 import { useOpenOverTabs } from './useShowGame.js';
 
 const store = accountStore('gameDraft', { draft: null, setAside: [], lastMode: MODES[0] });
@@ -20,7 +20,7 @@ export const finishDraft = () =>
 /** What Log game opens on. A correction is dropped unless it is the one that was asked for. */
 export function resumeDraft(correctionOf) {
   const { draft } = store.getState();
-  if (draft?.correctionOf && draft.correctionOf !== correctionOf) finishDraft();
+  if (draft && isDroppedOnLeaving(draft) && draft.correctionOf !== correctionOf) finishDraft();
   return currentDraft();
 }
 
@@ -29,7 +29,7 @@ export function useOpenDraft() {
   const open = useOpenOverTabs();
   return (next) => {
     const { draft, setAside } = store.getState();
-    const isTypedGame = draft && !draft.correctionOf && (draft.scoreA || draft.scoreB);
+    const isTypedGame = draft && !isDroppedOnLeaving(draft) && (draft.scoreA || draft.scoreB);
     if (isTypedGame) store.setState({ setAside: [draft, ...setAside] });
     keepDraft(next);
     open('LogGame', next.correctionOf ? { correctionOf: next.correctionOf } : undefined);

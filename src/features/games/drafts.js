@@ -41,7 +41,7 @@ export function nextGameDraft(game, me) {
 }
 
 /** The form as its submitter filled it in. */
-export const editDraft = (game) => ({
+const editDraft = (game) => ({
   ...rematchDraft(game, game.submittedBy),
   scoreA: String(game.scoreA),
   scoreB: String(game.scoreB),
@@ -49,7 +49,17 @@ export const editDraft = (game) => ({
   correctionOf: game.correctionOf ?? null,
 });
 
-export const correctionDraft = (game) => ({ ...editDraft(game), correctionOf: game.id });
+export const refusedDraft = (game) => ({ ...editDraft(game), wasRefused: true });
+
+export const correctionDraft = (original) => ({
+  ...editDraft(original),
+  correctionOf: original.id,
+  original,
+});
+
+/** A correction can be started again from its original, unless it is all that a refusal left. */
+export const isDroppedOnLeaving = ({ correctionOf, wasRefused }) =>
+  Boolean(correctionOf) && !wasRefused;
 
 /** The game that a draft would save. */
 export const gameOf = (draft, now) => ({

@@ -10,6 +10,7 @@ import { GameHistoryScreen } from './GameHistoryScreen.js';
 import { GameScreen } from './GameScreen.js';
 import { LogGameScreen } from './LogGameScreen.js';
 import { OpenGames } from './OpenGames.js';
+import { Refusal } from './Refusal.js';
 
 const players = [
   aPlayer('dre', 'Andre Cole'),
@@ -30,6 +31,8 @@ const aGame = (fields) => ({
   createdAt: Date.now() - 2 * HOUR,
   ...fields,
 });
+
+const myGame = (fields) => aGame({ submittedBy: 'me', teamA: ['me'], teamB: ['dre'], ...fields });
 
 const myLists = (lists) =>
   ['toAnswer', 'awaited', 'results'].map((list) => [['games', 'mine', list], lists[list] ?? []]);
@@ -90,11 +93,11 @@ test('a recent opponent and court are a tap each, and a double Save queues one g
   expect(screen.getByRole('button', { name: /Queued/ })).toHaveTextContent(/Elm Park.*11–7/);
 });
 
-const GameThenForm = ({ route }) => {
+const GameThenForm = ({ route, game = <GameScreen key="game" route={route} /> }) => {
   const [isLogging, setIsLogging] = useState(false);
   return [
     <Button key="switch" label="Switch" onPress={() => setIsLogging(!isLogging)} />,
-    isLogging ? <LogGameScreen key="form" /> : <GameScreen key="game" route={route} />,
+    isLogging ? <LogGameScreen key="form" /> : game,
   ];
 };
 
@@ -114,7 +117,7 @@ test('a rematch sets a typed game aside, and clearing it brings that game back',
 });
 
 test('a correction opens alone over the tabs, and Log game does not take it up later', async () => {
-  const game = aGame({ submittedBy: 'me', teamA: ['me'], teamB: ['dre'] });
+  const game = myGame();
   const cached = myLists({ awaited: [game] });
   const navigations = await renderScreen(GameThenForm, {
     params: { gameId: game.id },
@@ -127,6 +130,33 @@ test('a correction opens alone over the tabs, and Log game does not take it up l
   ]);
   await press('Switch');
   expect(screen.getByLabelText('Your score')).toHaveDisplayValue('');
+});
+
+test('a correction withdraws its original, though no list on the device holds that', async () => {
+  const game = myGame();
+  const OverHome = ({ route }) => [
+    <OpenGames key="home" />,
+    <GameThenForm key="top" route={route} />,
+  ];
+  await renderScreen(OverHome, {
+    params: { gameId: game.id, correctionOf: game.id },
+    players,
+    cached: [...myLists({}), [['game', game.id], game]],
+  });
+  for (const name of ['Correct game', 'Switch']) await press(name);
+  await type('Your score', '19');
+  await press('Save game');
+  expect(screen.getByRole('button', { name: /19–21/ })).toHaveTextContent(/Queued/);
+  expect(screen.getByRole('button', { name: /15–21/ })).toHaveTextContent(/withdraw/i);
+});
+
+test('a refused correction that is opened to edit is still there on a later visit', async () => {
+  const unsent = { decision: 'log', refusal: { details: { reason: 'clock-wrong' } } };
+  const refused = <Refusal key="game" game={myGame({ correctionOf: 'first', unsent })} />;
+  const RefusalThenForm = () => <GameThenForm game={refused} />;
+  await renderScreen(RefusalThenForm, { players });
+  for (const name of ['Edit', 'Switch']) await press(name);
+  expect(screen.getByLabelText('Your score')).toHaveDisplayValue('15');
 });
 
 test('a dispute that is closed unsent keeps what was typed', async () => {

@@ -5,6 +5,7 @@ import { Button } from '../../../components/Button.js';
 import { LeaveGuard } from '../../../components/LeaveGuard.js';
 import { ErrorNotice } from '../../../components/Notice.js';
 import { Text } from '../../../components/Text.js';
+import { isDroppedOnLeaving } from '../drafts.js';
 import { finishDraft } from '../draftStore.js';
 import { queueAnswer, useQueueGame } from '../outboxApi.js';
 import { isTurnOf, statusAt } from '../sides.js';
@@ -28,7 +29,8 @@ export function SaveBar({ form, game, knownGames, now }) {
   }, [gameId, showGame]);
 
   const queue = async (checked) => {
-    const earlier = knownGames.find(({ id }) => id === checked.correctionOf);
+    const earlier =
+      knownGames.find(({ id }) => id === checked.correctionOf) ?? form.getValues('original');
     // Left open, the wrong version could still be approved.
     if (earlier && statusAt(earlier, now) === 'Pending') {
       await queueAnswer(earlier, { decision: 'withdraw' });
@@ -63,7 +65,7 @@ export function SaveBar({ form, game, knownGames, now }) {
       )}
       <ErrorNotice error={finish.error} />
       <Button kind="primary" busy={isLeaving} {...(isTwinMineToApprove ? approveTwin : save)} />
-      <LeaveGuard hasUnsavedWork={Boolean(game.correctionOf) && isDirty && !isLeaving} />
+      <LeaveGuard hasUnsavedWork={isDroppedOnLeaving(form.getValues()) && isDirty && !isLeaving} />
     </>
   );
 }
