@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { keptOnDevice, queryClient } from '../lib/queryClient.js';
 
 /**
@@ -21,6 +21,11 @@ export function useGrowingList(queryKey, firstSize, listOf) {
     ...(size === firstSize ? keptOnDevice : grown),
   });
   const isGrowing = data !== undefined && dataUpdatedAt === 0;
+
+  // Only the first rows are kept on the device, and their own listener has ended.
+  useEffect(() => {
+    if (size > firstSize) queryClient.setQueryData(queryKey, data?.slice(0, firstSize));
+  }, [queryKey, firstSize, size, data]);
 
   return {
     data,

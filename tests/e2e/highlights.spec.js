@@ -1,10 +1,11 @@
+import { collection } from '../../functions/lib/firestore.js';
 import { stored } from '../support/backend.js';
 import { newPlayer, newPlayers } from '../support/players.js';
 import { postHighlight, reportHighlight } from '../support/social.js';
 import { button, field, sheet, text } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
 import { aPhoto, aVideo, pickFile } from './support/media.js';
-import { goOffline, goOnline } from './support/network.js';
+import { goOffline, goOnline, loseReplies } from './support/network.js';
 import { scrollUntil } from './support/scroll.js';
 
 const LIBRARY = 'Choose from library';
@@ -43,6 +44,25 @@ test('a video within the limits is kept as a draft offline, then posted, played 
   await button(page, 'Delete').click();
   await button(sheet(page), 'Delete').click();
   await expect(text(page, 'No highlights yet')).toBeVisible();
+});
+
+test('discarding a post whose reply was lost takes it down', async ({ openApp }) => {
+  const player = await newPlayer();
+  const posts = collection('highlights').where('ownerId', '==', player.playerId);
+  const postCount = async () => (await posts.get()).size;
+  const page = await openApp(player, `/players/${player.playerId}/highlights`);
+  await button(page, 'Post a highlight').click();
+  await pickFile(page, LIBRARY, await aPhoto(page, ''));
+  await loseReplies(page, /documents:commit/);
+  await button(page, 'Post').click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  expect(await postCount()).toBe(1);
+
+  await goOnline(page);
+  await button(page, 'Back').click();
+  await button(page, 'Discard').click();
+  await button(sheet(page), 'Discard').click();
+  await expect.poll(postCount).toBe(0);
 });
 
 test('a photo loses its metadata, opens from its link, and is hidden by three reports', async ({

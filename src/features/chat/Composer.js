@@ -10,6 +10,7 @@ import { Notice } from '../../components/Notice.js';
 import { Inline } from '../../components/Stack.js';
 import { TextField } from '../../components/TextField.js';
 import { Touchable } from '../../components/Touchable.js';
+import { lengthError } from '../../lib/lineRules.js';
 import { radius, size } from '../../theme/tokens.js';
 import { useBlock } from '../players/blocksApi.js';
 import { saveDraft, useDraft } from './drafts.js';
@@ -20,8 +21,8 @@ export function Composer({ conversationId, autoFocus }) {
   const input = useRef(null);
   const draft = useDraft(conversationId);
   const text = cleanMessage(draft);
-  const isTooLong = text.length > MAX_LENGTH.message;
-  const canSend = text !== '' && !isTooLong;
+  const error = lengthError(text, MAX_LENGTH.message);
+  const canSend = text !== '' && !error;
 
   function send() {
     if (!canSend) return;
@@ -47,7 +48,7 @@ export function Composer({ conversationId, autoFocus }) {
         autoFocus={autoFocus}
         label={t('message')}
         value={draft}
-        error={isTooLong && t('tooLong', { limit: MAX_LENGTH.message })}
+        error={error}
         onChangeText={(typed) => saveDraft(conversationId, typed)}
         onKeyPress={Platform.OS === 'web' ? sendOnEnter : undefined}
         contentStyle={styles.input}

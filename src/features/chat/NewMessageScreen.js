@@ -6,6 +6,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { Avatar } from '../../components/Avatar.js';
 import { Button, IconButton } from '../../components/Button.js';
 import { Chip } from '../../components/Chip.js';
+import { LeaveGuard } from '../../components/LeaveGuard.js';
 import { ErrorNotice } from '../../components/Notice.js';
 import { LinkRow } from '../../components/Row.js';
 import { Screen } from '../../components/Screen.js';
@@ -86,6 +87,7 @@ function GroupFooter({ memberIds, onRemove, onCreated }) {
         busy={create.isPending}
         onPress={() => create.mutate(memberIds, { onSuccess: onCreated })}
       />
+      <LeaveGuard hasUnsavedWork={memberIds.length > 0 && (create.isIdle || create.isError)} />
     </>
   );
 }

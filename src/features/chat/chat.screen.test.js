@@ -62,6 +62,19 @@ test('a first message is queued with no signal, unless it is blank or too long',
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
 });
 
+test('deleting a conversation for yourself still sends what you had queued', async () => {
+  const navigations = await renderScreen(ConversationScreen, {
+    players,
+    params: { conversationId: 'ben_me' },
+  });
+  type('Rematch?');
+  for (const name of ['Send', 'Conversation options', 'Delete conversation', 'Delete for me']) {
+    await act(async () => press(name));
+  }
+  expect(navigations).toEqual(['GO_BACK']);
+  expect(screen.getByLabelText('You: Rematch?')).toBeOnTheScreen();
+});
+
 test("a group opens from the device's cache, without what a blocked member wrote", async () => {
   const navigations = await renderScreen(ConversationScreen, {
     players,

@@ -56,18 +56,19 @@ export function useThread(conversationId, entryQuery) {
   const seenUpTo = Math.max(entry?.lastMessageAt ?? 0, rows[unsent.length]?.createdAt ?? 0);
   useMarkRead(entryQuery, seenUpTo, rows.find(({ senderId }) => senderId !== myId)?.createdAt);
 
-  function dropUnsent() {
-    unsent.forEach(discardMessage);
+  function forget(messages) {
+    messages.forEach(discardMessage);
     saveDraft(conversationId, '');
   }
 
   return {
     rows,
     query,
-    leave: () => leaveGroup(conversationId).then(dropUnsent),
+    leave: () => leaveGroup(conversationId).then(() => forget(unsent)),
     async clear() {
       if (seenUpTo > 0) await clearConversation(conversationId, seenUpTo);
-      dropUnsent();
+      // The deletion is yours alone, so the others still get what is on its way.
+      forget(unsent.filter(({ state }) => state === 'failed'));
     },
   };
 }

@@ -18,17 +18,16 @@ import { usePlayerName } from '../players/labels.js';
 import { PlayerRow } from '../players/PlayerRow.js';
 import { deleteHighlight } from './api.js';
 import { Media } from './Media.js';
-import { ReportSheet } from './ReportSheet.js';
+import { ReportButton } from './ReportButton.js';
 
 export function HighlightCard({ highlight }) {
   const { id, ownerId, mediaUrl, mediaType, caption, hidden, createdAt } = highlight;
   const { t } = useTranslation('highlights');
   const navigation = useNavigation();
-  const [isAsking, setIsAsking] = useState(false);
+  const [isDeleting, setIsDeleting] = useState(false);
   const name = usePlayerName(ownerId);
   const isMine = ownerId === useMyId();
   const share = () => shareLink(`highlights/${id}`, t('shareMessage', { name })).catch(showError);
-  const close = () => setIsAsking(false);
 
   return (
     <Card role="article" style={styles.card}>
@@ -49,22 +48,25 @@ export function HighlightCard({ highlight }) {
             disabled={hidden}
             onPress={share}
           />
-          <Button
-            kind="link"
-            icon={isMine ? 'trash-outline' : 'flag-outline'}
-            label={t(isMine ? 'delete' : 'report.open')}
-            onPress={() => setIsAsking(true)}
-          />
+          {isMine ? (
+            <Button
+              kind="link"
+              icon="trash-outline"
+              label={t('delete')}
+              onPress={() => setIsDeleting(true)}
+            />
+          ) : (
+            <ReportButton highlightId={id} />
+          )}
         </Inline>
       </Stack>
-      {isAsking && !isMine && <ReportSheet highlightId={id} onClose={close} />}
-      {isAsking && isMine && (
+      {isDeleting && (
         <ConfirmSheet
           title={t('remove.title')}
           message={t('remove.warning')}
           confirmLabel={t('delete')}
           onConfirm={() => deleteHighlight(highlight)}
-          onClose={close}
+          onClose={() => setIsDeleting(false)}
         />
       )}
     </Card>

@@ -11,6 +11,7 @@ import { Screen } from '../../components/Screen.js';
 import { Stack } from '../../components/Stack.js';
 import { Caption } from '../../components/Text.js';
 import { TextField } from '../../components/TextField.js';
+import { lengthError } from '../../lib/lineRules.js';
 import { pickMedia } from '../../lib/pickMedia.js';
 import { setDraftCaption, setDraftFile, useDraft, usePostDraft } from './draft.js';
 import { Media } from './Media.js';
@@ -27,7 +28,7 @@ export function PostHighlightScreen({ navigation }) {
   const { t } = useTranslation('highlights');
   const { file, caption, failure } = useDraft();
   const { post, isPosting } = usePostDraft();
-  const isTooLong = cleanLine(caption).length > MAX_LENGTH.caption;
+  const captionError = lengthError(cleanLine(caption), MAX_LENGTH.caption);
   const pick = useMutation({
     mutationFn: (options) => pickMedia({ ...options, maxWidth: PHOTO_WIDTH }),
     onSuccess: (picked) => picked && setDraftFile(picked),
@@ -47,7 +48,7 @@ export function PostHighlightScreen({ navigation }) {
           <Button
             kind="primary"
             label={t(failure ? 'draft.retry' : 'post')}
-            disabled={!file || isTooLong}
+            disabled={!file || Boolean(captionError)}
             busy={isPosting}
             onPress={submit}
           />
@@ -61,7 +62,7 @@ export function PostHighlightScreen({ navigation }) {
             multiline
             label={t('caption')}
             editable={!isPosting}
-            error={isTooLong && t('tooLong', { limit: MAX_LENGTH.caption })}
+            error={captionError}
             value={caption}
             onChangeText={setDraftCaption}
           />

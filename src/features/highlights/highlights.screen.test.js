@@ -46,6 +46,18 @@ test("the feed labels media that this device can't open, and shares a link to th
   });
 });
 
+test('a report that is closed unsent keeps its reason', async () => {
+  await renderScreen(HighlightScreen, {
+    params: { highlightId: 'a' },
+    players,
+    cached: [[['highlights', 'one', 'a'], aPost('a')]],
+  });
+  press('Report');
+  fireEvent.changeText(screen.getByDisplayValue(''), 'Not basketball');
+  ['Close', 'Report'].forEach(press);
+  expect(screen.getByDisplayValue('Not basketball')).toBeOnTheScreen();
+});
+
 test('a link to a post that is gone says so', async () => {
   await renderScreen(HighlightScreen, {
     params: { highlightId: 'a' },
