@@ -13,7 +13,10 @@ test.each([
 test('every listed state can be saved by its code', () => {
   const unsavable = COUNTRIES.flatMap(({ states }) =>
     states.filter(
-      (state) => findPlace(states, state.code) !== state || state.code.length > MAX_LENGTH.label,
+      (state) =>
+        !state.code ||
+        findPlace(states, state.code) !== state ||
+        state.code.length > MAX_LENGTH.label,
     ),
   );
   expect(unsavable).toEqual([]);

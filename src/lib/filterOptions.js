@@ -1,16 +1,26 @@
+// Letters that Unicode doesn't split into a plain one and an accent. any-ascii is too large to load
+// at start-up.
+const PLAIN = { æ: 'ae', ð: 'd', đ: 'd', ə: 'e', ǝ: 'e', ħ: 'h', ı: 'i', ł: 'l', ø: 'o', ß: 'ss' };
+
 const fold = (text) =>
   text
     .normalize('NFKD')
     .toLowerCase()
-    .replace(/[^\p{L}\p{N}]/gu, '');
+    .replace(/[^\p{Ll}\p{Lo}\p{N}]/gu, '')
+    .replace(/[^a-z]/g, (letter) => PLAIN[letter] ?? letter);
 
-/** The options that match what was typed: its code first, then by a label's start, then its inside. */
+/**
+ * The options that match what was typed: by their code first, then by a whole name, its start, and
+ * its inside. An option's names are its `label` and any `aliases`.
+ */
 export function filterOptions(options, typed) {
   const wanted = fold(typed);
+  const namesOf = ({ label, aliases = [] }) => [label, ...aliases].map(fold);
   const tests = [
     ({ value }) => fold(value) === wanted,
-    ({ label }) => fold(label).startsWith(wanted),
-    ({ label }) => fold(label).includes(wanted),
+    (option) => namesOf(option).includes(wanted),
+    (option) => namesOf(option).some((name) => name.startsWith(wanted)),
+    (option) => namesOf(option).some((name) => name.includes(wanted)),
   ];
   return [...new Set(tests.flatMap((test) => options.filter(test)))];
 }

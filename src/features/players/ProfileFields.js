@@ -16,7 +16,8 @@ const countriesQuery = {
   staleTime: Infinity,
 };
 
-const asOptions = (places = []) => places.map(({ code, name }) => ({ value: code, label: name }));
+const asOptions = (places = [], aliases = {}) =>
+  places.map(({ code, name }) => ({ value: code, label: name, aliases: aliases[code] }));
 
 /** Photo, name and home, for a form from `useProfileForm`. */
 export function ProfileFields({ control, photoUrl }) {
@@ -76,7 +77,7 @@ function RegionFields({ control, countries }) {
     <>
       <SelectField
         label={t('country')}
-        options={asOptions(countries)}
+        options={asOptions(countries, t('countryAliases', { returnObjects: true }))}
         value={country.field.value}
         error={country.fieldState.error?.message}
         onChange={chooseCountry}
