@@ -6,14 +6,16 @@ import { MINUTE } from '@basketball/functions/domain/time.js';
 import i18next from 'i18next';
 
 const NEAR_DAYS = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
+const DAYS_WITH_OBVIOUS_YEAR = 90;
 
 export const formatTimeOfDay = (instant) => format(instant, 'p');
 
-/** "Today", "Mon, Mar 8", or "Mar 8, 2025" in another year. */
+/** "Today", "Mon, Mar 8", or "Mar 8, 2025" far into another year. */
 export function formatDay(instant, now = Date.now()) {
-  const nearDay = NEAR_DAYS[differenceInCalendarDays(instant, now)];
-  if (nearDay) return i18next.t(`time.${nearDay}`);
-  return format(instant, isSameYear(instant, now) ? 'EEE, MMM d' : 'PP');
+  const days = differenceInCalendarDays(instant, now);
+  if (days in NEAR_DAYS) return i18next.t(`time.${NEAR_DAYS[days]}`);
+  const isYearObvious = isSameYear(instant, now) || Math.abs(days) <= DAYS_WITH_OBVIOUS_YEAR;
+  return format(instant, isYearObvious ? 'EEE, MMM d' : 'PP');
 }
 
 export const formatDayAndTime = (instant, now) =>
