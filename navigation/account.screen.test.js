@@ -41,6 +41,12 @@ test("another player's profile has their counts, Follow, Message and Block", asy
   expect(navigations).toMatchObject([{ params: { conversationId: 'me_star' } }]);
 });
 
+test('counts that the device has never read are not shown as 0', async () => {
+  const listed = { id: 'ivan', displayName: 'Ivan', city: 'Reno', state: 'NV', country: 'US' };
+  await renderScreen(ProfileScreen, { params: { playerId: 'ivan' }, players: [listed] });
+  expect(screen.getByLabelText('Followers')).toHaveTextContent('–Followers');
+});
+
 test("a deleted player's profile says so", async () => {
   await renderScreen(ProfileScreen, {
     params: { playerId: 'gone' },

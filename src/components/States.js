@@ -7,7 +7,7 @@ import { Icon } from './Icon.js';
 import { Stack } from './Stack.js';
 import { Caption, Text } from './Text.js';
 
-export function Loading() {
+function Loading() {
   const { t } = useTranslation();
   return <ActivityIndicator aria-label={t('loading')} color={colors.accent} style={styles.state} />;
 }

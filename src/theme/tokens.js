@@ -53,8 +53,6 @@ export const size = {
 
 export const opacity = { pressed: 0.7, disabled: 0.45, glow: 0.12 };
 
-export const motion = { quick: 150, slow: 350 };
-
 export const fonts = {
   regular: 'Inter_400Regular',
   semiBold: 'Inter_600SemiBold',

@@ -11,9 +11,11 @@ import { homeOf } from '../players/labels.js';
 export function ProfileHeader({ player }) {
   const { t } = useTranslation('profile');
   const { followerCount, followingCount } = useFollowCounts(player);
-  const stars = t(player.sportsmanshipCount ? 'stars' : 'noStars', {
+  const stars = t(player.sportsmanshipCount ? 'stars' : 'noValue', {
     average: player.sportsmanshipAvg,
   });
+  // With no signal, the device may know no more of a player than their listing.
+  const count = (value) => ('followerCount' in player ? formatCount(value) : t('noValue'));
 
   return (
     <Stack gap="lg">
@@ -30,8 +32,8 @@ export function ProfileHeader({ player }) {
         <Caption centered>{homeOf(player)}</Caption>
       </Stack>
       <FigureRow>
-        <Figure align="center" value={formatCount(followerCount)} label={t('followers')} />
-        <Figure align="center" value={formatCount(followingCount)} label={t('following')} />
+        <Figure align="center" value={count(followerCount)} label={t('followers')} />
+        <Figure align="center" value={count(followingCount)} label={t('following')} />
         <Figure align="center" value={stars} label={t('sportsmanship')} />
       </FigureRow>
     </Stack>
