@@ -22,7 +22,7 @@ const METHODS = {
     'test-card-declined': { label: 'Test card that declines', charge: [fails(0, 'card-declined')] },
   },
   receiving: {
-    'test-bank': { kind: 'bank', label: 'Test bank account', payout: [succeeds(2000)] },
+    'test-bank': { kind: 'bank', label: 'Test bank account', payout: [succeeds(4000)] },
     'test-debit': { label: 'Test debit card', payout: [succeeds(1000), succeeds(0)] },
     'test-bank-closed': {
       kind: 'bank',

@@ -74,7 +74,7 @@ export const saveDoc = (path, fields) =>
 
 /**
  * Runs `change(transaction, ref)` on one document. Unlike a plain write, a transaction isn't
- * queued, so one that was shown as failed doesn't land when the signal returns.
+ * queued for when the signal returns. One that times out may still have landed.
  */
 export const changeNow = (path, change, options) =>
   request(() =>

@@ -1,6 +1,7 @@
 import { newPlayer, uniqueName } from '../support/players.js';
 import { button, text } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
+import { deviceStorage, savedOnDevice } from './support/network.js';
 
 test('Nearby lists the closest first, sends only a rounded position, and lets you join in', async ({
   openApp,
@@ -28,6 +29,9 @@ test('Nearby lists the closest first, sends only a rounded position, and lets yo
 
   await text(page, near.displayName).click();
   await expect(page).toHaveURL(`/players/${near.playerId}`);
+  await near.call('updateProfile', { city: 'Eagle' });
+  await savedOnDevice(page, 'Eagle');
+  expect(await deviceStorage(page)).not.toContain(`:${near.position.lat}`);
 });
 
 test('with location denied, Nearby explains, and shows your city once you set it', async ({

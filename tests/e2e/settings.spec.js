@@ -4,7 +4,13 @@ import { stored } from '../support/backend.js';
 import { newPlayer, newPlayers, playGame } from '../support/players.js';
 import { button, field, sheet, tab, text } from './support/controls.js';
 import { expect, test } from './support/fixtures.js';
-import { goOffline, goOnline } from './support/network.js';
+import {
+  deviceStorage,
+  goOffline,
+  goOnline,
+  loseReplies,
+  savedOnDevice,
+} from './support/network.js';
 import { fillCredentials } from './support/signIn.js';
 
 async function signOut(page) {
@@ -88,5 +94,17 @@ test('deleting an account asks for the password, and leaves nothing on the devic
   await expect(text(page, 'Your account has been deleted.')).toBeVisible();
   await expect(button(page, 'Sign in')).toBeVisible();
   expect(await stored(`players/${player.playerId}`)).toBeNull();
-  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(player.playerId);
+  expect(await deviceStorage(page)).not.toContain(player.playerId);
+});
+
+test('a deletion whose reply is lost still clears the device', async ({ openApp }) => {
+  const player = await newPlayer();
+  const page = await openApp(player, '/settings');
+  await savedOnDevice(page, player.displayName);
+  await loseReplies(page, '**/deleteAccount');
+  await button(page, 'Delete account').click();
+  await field(page, 'Password').fill(player.password);
+  await button(page, 'Delete my account').click();
+  await expect(text(page, 'Your account has been deleted.')).toBeVisible();
+  expect(await deviceStorage(page)).not.toContain(player.playerId);
 });
