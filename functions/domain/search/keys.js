@@ -21,6 +21,10 @@ const exactKey = (text) => `exact ${nameIdentity(text)}`;
 const startKey = (letters) => `start ${letters}`;
 const homeKey = (home, letters) => `home ${home} ${letters}`;
 
+/** A word as short as Li has no other key that Liam and Lisa don't fill. */
+const shortWordKeys = (words) =>
+  words.filter(({ length }) => length <= HEAD).map((word) => `word ${word}`);
+
 const gramKeys = (letters, size) =>
   upTo(Math.min(letters.length - size + 1, MAX_GRAMS)).map(
     (start) => `gram ${letters.slice(start, start + size)}`,
@@ -67,6 +71,7 @@ export function keysOfEntry({ displayName, home }) {
     exactKey(displayName),
     ...heads.flatMap((head) => upTo(head.length).map((last) => startKey(head.slice(0, last + 1)))),
     ...heads.flatMap((head) => [homeKey(home, head[0]), homeKey(home, head)]),
+    ...shortWordKeys(name.words),
     ...pairKeys(heads),
     ...insideKeys(name.letters),
     ...spellings.flatMap((spelling) => slipKeys(spelling)),
@@ -88,6 +93,7 @@ export function keysOfQuery({ written, letters, words, native }) {
   const keys = [
     exactKey(written),
     startKeyOfQuery({ letters }),
+    ...shortWordKeys([letters]),
     ...pairKeys(longestWords.map(headOf)),
     ...spreadOver(gramKeys(letters, gramSize), GRAMS_READ),
     ...slips.flatMap((change) => slipKeys(typed, typed.length + change)),

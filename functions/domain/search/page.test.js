@@ -70,6 +70,15 @@ describe('a latecomer among more namesakes than a key holds', () => {
 });
 
 test.each([
+  ['li', 'Kevin Li'],
+  ['lin', 'Jeremy Lin'],
+  ['李', '李小龙'],
+])('%s finds %s first, after longer names have filled its other keys', async (typed, name) => {
+  const index = indexOf([...many(2 * KEY_CAPACITY, 'Linda '), name]);
+  expect((await findPage(index, typed)).entries[0].displayName).toBe(name);
+});
+
+test.each([
   ['王伟明', '王维明'],
   ['Noël Baptiste', 'Noel Baptiste'],
 ])('%s and %s fold alike, and each is first as it is written', async (...names) => {
