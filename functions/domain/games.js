@@ -15,6 +15,9 @@ export const playersOf = ({ teamA, teamB }) => [...teamA, ...teamB];
 
 export const expiresAt = (createdAt) => createdAt + ANSWER_WITHIN;
 
+/** A game cancelled for a block or a flood must not put its words before the players it names. */
+export const isUnwanted = ({ cancelDetail }) => ['blocked', 'daily-limit'].includes(cancelDetail);
+
 /** The score from one player's side. */
 export const pointsOf = ({ teamA, scoreA, scoreB }, playerId) =>
   teamA.includes(playerId)

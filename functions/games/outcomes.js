@@ -1,5 +1,5 @@
 import { FieldValue } from 'firebase-admin/firestore';
-import { expiresAt } from '../domain/games.js';
+import { expiresAt, isUnwanted } from '../domain/games.js';
 import { notNow } from '../lib/refusals.js';
 
 // An outcome is a status, with the fields that explain it.
@@ -28,11 +28,13 @@ export function outcomeFields(outcome) {
   const outdated = Object.entries(EXPLAINED_BY)
     .filter(([status]) => status !== outcome.status)
     .flatMap(([, fields]) => fields.map((field) => [field, FieldValue.delete()]));
+  // Home lists results by `closedAt`.
+  const isResult = outcome.status !== 'Pending' && !isUnwanted(outcome);
   return {
     ...Object.fromEntries(outdated),
     ...outcome,
     settledAs: outcome.status,
     revision: FieldValue.increment(1),
-    closedAt: outcome.status === 'Pending' ? FieldValue.delete() : FieldValue.serverTimestamp(),
+    closedAt: isResult ? FieldValue.serverTimestamp() : FieldValue.delete(),
   };
 }

@@ -1,3 +1,4 @@
+import { isUnwanted } from '@basketball/functions/domain/games.js';
 import { useQuery } from '@tanstack/react-query';
 import { and, limit, or, orderBy, where } from 'firebase/firestore';
 import { usePagedQuery } from '../../hooks/usePagedQuery.js';
@@ -36,9 +37,11 @@ export function useGameHistory({ playerId, mode, statuses }) {
   const queryKey = ['games', 'history', playerId, mode, statuses];
   // The other side may answer one of your games while the list is open.
   useRefreshOnChange(queryKey, useMyGames('results').data?.[0]?.closedAt);
+  const isListed = (game) => !isUnwanted(game) || game.submittedBy === playerId;
   return usePagedQuery({
     queryKey,
     staleTime: 0,
+    select: ({ pages }) => pages.flatMap(({ rows }) => rows.filter(isListed)),
     ...pagedList(['games'], LIST_LENGTH.history, filter, newestBy('playedAt')),
   });
 }

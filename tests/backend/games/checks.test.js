@@ -47,6 +47,7 @@ test('a block cancels a game on approval and on creation, and the blocker hears 
   await eventually(async () =>
     expect(await newsOf(later, [ana, ben])).toEqual([['cancelled'], []]),
   );
+  expect(await storedGame(later)).not.toHaveProperty('closedAt');
 });
 
 test('acceptance 4: a game unanswered for 73 hours is Expired, and no rating moves', async () => {
