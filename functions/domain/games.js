@@ -68,6 +68,8 @@ export const resultProblems = ({ mode, teamA, teamB, scoreA, scoreB }) =>
     scoreB: scoreProblem(scoreB) ?? (scoreA === scoreB && { reason: 'tie' }),
   });
 
+export const isRatable = (game) => Object.keys(resultProblems(game)).length === 0;
+
 /** What keeps a game from being logged, as `{ [field]: { reason, …details } }`. */
 export const gameProblems = (game, now) => ({
   ...resultProblems(game),

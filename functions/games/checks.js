@@ -1,4 +1,4 @@
-import { playersOf } from '../domain/games.js';
+import { isRatable, playersOf } from '../domain/games.js';
 import { DAILY_LIMIT } from '../domain/limits.js';
 import { DAY } from '../domain/time.js';
 import { collection } from '../lib/firestore.js';
@@ -38,6 +38,8 @@ async function findLineupFlaw(reader, game) {
 
 /** What the rules can't check: why a Pending game may not count, or null. */
 export async function findFlaw(reader, game) {
+  // A moderator's edits don't pass through the rules.
+  if (!isRatable(game)) return 'bad-result';
   const [isOverLimit, lineupFlaw, versions] = await Promise.all([
     isOverDailyLimit(game),
     findLineupFlaw(reader, game),

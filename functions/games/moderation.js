@@ -1,4 +1,4 @@
-import { STATUSES, resultProblems } from '../domain/games.js';
+import { STATUSES, isRatable } from '../domain/games.js';
 import { transact } from '../lib/firestore.js';
 import { prepareTakeBack } from '../stats/takeBack.js';
 import { cancelled, invalidated } from './outcomes.js';
@@ -12,7 +12,7 @@ function rulingOn(game) {
   const { status } = game;
   if (status === 'Cancelled') return cancelled(game.cancelReason ?? 'moderator');
   if (status !== 'Verified') return { status };
-  if (Object.keys(resultProblems(game)).length > 0) return invalidated('bad-result');
+  if (!isRatable(game)) return invalidated('bad-result');
   // Whoever approved a rated game approved the result that it had before this edit.
   return game.ratedAs ? { status, verifiedBy: null } : { status };
 }

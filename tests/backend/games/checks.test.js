@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DAILY_LIMIT } from '../../../functions/domain/limits.js';
 import { GAMES_AT_ONCE } from '../../../functions/games/expireGames.js';
 import { expireGames } from '../../../functions/games/index.js';
+import { gameRef } from '../../../functions/games/refs.js';
 import { blockRef } from '../../../functions/players/refs.js';
 import { eventually } from '../../support/backend.js';
 import {
@@ -32,6 +33,18 @@ async function manyLoggedAgo(count, hours) {
 test('a game with an unknown player is cancelled', async () => {
   await becomes(await plantGame([ana], [{ playerId: randomUUID() }]), invalid('unknown-player'));
 });
+
+test.each([{ scoreB: 21 }, { scoreA: '9' }, { scoreA: 210 }])(
+  'a Pending game that a moderator edits to %j is not rated',
+  async (edit) => {
+    const gameId = await plantGame([ana], [ben]);
+    await gameRef(gameId).update(edit);
+    await expect(approve(ben, gameId)).rejects.toMatchObject(
+      refused('failed-precondition', 'game-cancelled', invalid('bad-result')),
+    );
+    expect(await standings([ana, ben])).toEqual(['1000 0-0', '1000 0-0']);
+  },
+);
 
 test('a block cancels a game on approval and on creation, and the blocker hears no more', async () => {
   const earlier = await plantGame([ana], [ben]);
