@@ -1,7 +1,7 @@
 // A game and its corrections, theirs included, are versions of one result. The original lists the
 // others in `correctionIds`, so every version's transaction meets on that one document.
 import { FieldValue } from 'firebase-admin/firestore';
-import { MAX_CORRECTIONS } from '../domain/games.js';
+import { MAX_CORRECTIONS, resultKey } from '../domain/games.js';
 import { gameRef, readGame, readGames } from './refs.js';
 
 // The client writes `correctionOf`. Requiring an older game also rules out a loop.
@@ -19,10 +19,13 @@ async function readLineage(reader, game) {
   return lineage;
 }
 
-function flawIn(original, others) {
+// A captain may send a match's game again as it was, until the host enters another result.
+const defiesHost = (game, original) =>
+  original.tournamentMatchId && (original.overruled || resultKey(game) !== resultKey(original));
+
+function flawIn(game, original, others) {
   if (others.length > MAX_CORRECTIONS) return 'too-many-corrections';
-  // A host overrules a match's game by entering another result.
-  return original.correctionOf || original.overruled ? 'bad-correction' : null;
+  return original.correctionOf || defiesHost(game, original) ? 'bad-correction' : null;
 }
 
 /**
@@ -39,7 +42,7 @@ export async function readVersions(transaction, game) {
   return {
     others,
     counted: others.find(({ status, ratedAs }) => status === 'Verified' && ratedAs),
-    flaw: flawIn(original, others),
+    flaw: flawIn(game, original, others),
     enlist() {
       if (original === game || correctionIds.includes(game.id)) return;
       transaction.update(gameRef(original.id), { correctionIds: FieldValue.arrayUnion(game.id) });

@@ -10,6 +10,7 @@ export const withdrawGame = playerCall({ gameId: id }, async ({ gameId }, { play
   const outcome = await transact(async (transaction) => {
     const game = await requireOwnGame(transaction, gameId, playerId);
     if (game.submittedBy !== playerId) throw denied('not-submitter');
+    if (game.tournamentMatchId) throw denied('hosted-game');
     if (isOverdue(game, Date.now())) return settle(transaction, game, EXPIRED);
     return game.status === 'Pending' ? settle(transaction, game, cancelled('withdrawn')) : game;
   });

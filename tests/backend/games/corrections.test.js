@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_CORRECTIONS } from '../../../functions/domain/games.js';
+import { withdrawGame } from '../../../functions/games/index.js';
 import { gameRef } from '../../../functions/games/refs.js';
 import {
   createTournamentGame,
@@ -10,10 +11,12 @@ import {
   approve,
   audit,
   becomes,
+  callAs,
   dispute,
   enrol,
   pendingGame,
   plantGame,
+  refused,
   standings,
   storedGame,
 } from '../../support/games.js';
@@ -83,14 +86,27 @@ test(`a game takes ${MAX_CORRECTIONS} corrections and no more`, async () => {
   await becomes(extra, { cancelDetail: 'too-many-corrections' });
 });
 
+function enterAsHost(scoreB) {
+  const result = pendingGame([ana], [ben], { scoreB, tournamentMatchId: randomUUID() });
+  return transact(async (transaction) => createTournamentGame(transaction, result));
+}
+
+test("a captain can't withdraw or change what the host entered", async () => {
+  const gameId = await enterAsHost(19);
+  await expect(callAs(ana, withdrawGame, { gameId })).rejects.toMatchObject(
+    refused('permission-denied', 'hosted-game'),
+  );
+  await becomes(await plantGame([ana], [ben], { correctionOf: gameId, scoreB: 2 }), BAD_LINK);
+  expect(await storedGame(gameId)).toMatchObject({ status: 'Pending' });
+});
+
 test("overruling a tournament game takes back the captain's version, and bars new ones", async () => {
-  const result = pendingGame([ana], [ben], { tournamentMatchId: randomUUID() });
-  const gameId = await transact(async (transaction) => createTournamentGame(transaction, result));
+  const gameId = await enterAsHost(19);
   const version = await correct(gameId, 19);
   await approve(ben, version);
 
   await transact(async (transaction) => (await prepareTournamentGameCancel(transaction, gameId))());
   expect(await storedGame(version)).toMatchObject({ status: 'Cancelled' });
   expect(await standings([ana, ben])).toEqual(['1000 0-0', '1000 0-0']);
-  await becomes(await plantGame([ana], [ben], { correctionOf: version }), BAD_LINK);
+  await becomes(await plantGame([ana], [ben], { correctionOf: version, scoreB: 19 }), BAD_LINK);
 });
