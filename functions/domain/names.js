@@ -2,12 +2,16 @@ import { cleanLine, withoutInvisibles } from './text.js';
 
 export const NAME_LENGTH = { min: 3, max: 20 };
 
+// These show as a space or as nothing, so they could copy another player's name.
+const DISGUISE = /[\u2800\ufff9-\ufffc\u{1d159}]|[ij]\u0307/u;
+
 /** Why a typed display name can't be used, or null if it can. */
 export function nameProblem(typed) {
   const name = cleanLine(typed);
   const { length } = [...withoutInvisibles(name)];
   const isPadded = [...name].length > 2 * NAME_LENGTH.max;
   if (length < NAME_LENGTH.min || length > NAME_LENGTH.max || isPadded) return 'name-length';
+  if (DISGUISE.test(withoutInvisibles(name))) return 'name-disguised';
   return /[\p{L}\p{N}]/u.test(name) ? null : 'name-needs-letter';
 }
 

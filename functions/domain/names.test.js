@@ -23,6 +23,10 @@ test.each([
   ['A\u200d\u200dl', 'name-length'],
   [`Ace${'\u200d'.repeat(99)}`, 'name-length'],
   ['\u3164\u3164\u3164', 'name-length'],
+  ['İlker', null],
+  ['Big\u2800Mike', 'name-disguised'],
+  ['Mike\ufff9', 'name-disguised'],
+  ['Mi\u0307ke', 'name-disguised'],
   ['🏀🏀🏀', 'name-needs-letter'],
 ])('the problem with %j is %s', (name, problem) => {
   expect(nameProblem(name)).toBe(problem);
