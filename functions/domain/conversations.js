@@ -1,5 +1,5 @@
 import { DAILY_LIMIT } from './limits.js';
-import { cleanLine } from './text.js';
+import { cleanLine, composed } from './text.js';
 import { DAY } from './time.js';
 
 /** A group's size counts the player who starts it. */
@@ -20,12 +20,7 @@ export function partnerIn(conversationId, playerId) {
 
 /** What is sent of typed text: line breaks stay, and text with nothing to see becomes empty. */
 export const cleanMessage = (typed) =>
-  cleanLine(typed)
-    ? typed
-        .replace(/\p{Cs}/gu, '')
-        .normalize('NFC')
-        .trim()
-    : '';
+  cleanLine(typed) ? composed(typed.replace(/\p{Cs}/gu, '').trim()) : '';
 
 export function previewOf(text) {
   const characters = [...cleanLine(text)];

@@ -39,3 +39,9 @@ test('a tidied line stays as it is', () => {
     }),
   );
 });
+
+test('text far past every limit is measured without being composed', () => {
+  const flood = `e${'\u0301\u0323'.repeat(50_000)}`;
+  expect(cleanLine(flood)).toHaveLength(flood.length);
+  expect(nameProblem(flood)).toBe('name-length');
+});
