@@ -1,5 +1,8 @@
-import { onSchedule } from 'firebase-functions/scheduler';
-import { collection, pagesOf, transact } from '../lib/firestore.js';
+import { collection, transact } from '../lib/firestore.js';
+import { sweep } from '../lib/sweep.js';
+
+const expired = () =>
+  collection('players').where('isPro', '==', true).where('proExpiresAt', '<=', new Date());
 
 // Read again, since the player may have renewed after the query.
 const lapse = ({ ref }) =>
@@ -8,9 +11,4 @@ const lapse = ({ ref }) =>
     if (expiresAt?.toMillis() <= Date.now()) transaction.update(ref, { isPro: false });
   });
 
-export const lapsePro = onSchedule('every 60 minutes', async () => {
-  const expired = collection('players')
-    .where('isPro', '==', true)
-    .where('proExpiresAt', '<=', new Date());
-  for await (const page of pagesOf(expired)) await Promise.all(page.map(lapse));
-});
+export const lapsePro = sweep('every 60 minutes', expired, lapse);

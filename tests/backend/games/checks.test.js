@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { DAILY_LIMIT } from '../../../functions/domain/limits.js';
-import { GAMES_AT_ONCE } from '../../../functions/games/expireGames.js';
 import { expireGames } from '../../../functions/games/index.js';
 import { gameRef } from '../../../functions/games/refs.js';
+import { SWEPT_AT_ONCE } from '../../../functions/lib/sweep.js';
 import { blockRef } from '../../../functions/players/refs.js';
 import { eventually } from '../../support/backend.js';
 import {
@@ -93,7 +93,7 @@ test('opponents are reminded once, with 24 hours left', async () => {
 });
 
 test('one sweep expires a backlog of more than a page', async () => {
-  const gameIds = await manyLoggedAgo(GAMES_AT_ONCE + 1, 80);
+  const gameIds = await manyLoggedAgo(SWEPT_AT_ONCE + 1, 80);
   await expireGames.run();
   const games = await Promise.all(gameIds.map(storedGame));
   expect(games.filter(({ status }) => status !== 'Expired')).toEqual([]);
