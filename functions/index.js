@@ -1,3 +1,6 @@
+// First, since a function takes its options when it is defined.
+import './lib/options.js';
+
 export * from './account/index.js';
 export * from './chat/index.js';
 export * from './follows/index.js';

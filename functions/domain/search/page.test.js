@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { foldName, foldQuery } from './fold.js';
 import { KEY_CAPACITY, keysOfEntry, keysOfQuery } from './keys.js';
 import { matchName } from './match.js';
-import { memoryIndex } from './memoryIndex.js';
+import { memoryIndex } from './memoryIndex.fixture.js';
 import { CURSOR_PATTERN, PAGE_SIZE, findPage } from './page.js';
 
 const HOME = 'US/TX/austin';
