@@ -13,19 +13,25 @@ import { overLimit } from '../lib/refusals.js';
 import { requirePayments } from '../payments/PaymentService.js';
 import { commit, hostedBy, readTournament, requireLivePlayer } from './records.js';
 
+const hasDetails = (tournament, { startsAt, ...others }) =>
+  tournament.startsAt.toMillis() === startsAt &&
+  Object.entries(others).every(([field, value]) => tournament[field] === value);
+
+/** Resolves to the tournament's id. A form that is sent again after a lost reply gets the same one. */
 export async function createTournament(hostId, details) {
   if (isCash(details)) requirePayments();
   const tournament = newTournament({ ...details, id: randomUUID(), hostId }, Date.now());
 
-  await commit(async (transaction) => {
+  const { earlier } = await commit(async (transaction) => {
     await requireLivePlayer(transaction, hostId);
-    const running = await transaction.get(hostedBy(hostId, UNFINISHED).count());
-    if (running.data().count >= MAX_HOSTED) {
+    const { docs: running } = await transaction.get(hostedBy(hostId, UNFINISHED).limit(MAX_HOSTED));
+    const earlier = running.find((one) => hasDetails(one.data(), details));
+    if (earlier) return { earlier };
+    if (running.length >= MAX_HOSTED)
       throw overLimit('too-many-tournaments', { limit: MAX_HOSTED });
-    }
     return { tournament };
   });
-  return tournament.id;
+  return (earlier ?? tournament).id;
 }
 
 /** Something that only a tournament's own host may do to it. */

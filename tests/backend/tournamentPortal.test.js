@@ -168,6 +168,15 @@ test.each([
   });
 });
 
+test('a form sent twice makes one tournament, and a changed one makes another', async () => {
+  const form = tournamentForm({ entryFee: '5' });
+  const create = async (changes) =>
+    (await portal.post('create', { ...form, ...changes })).tournamentId;
+  const first = await create();
+  expect(await create()).toBe(first);
+  expect([undefined, first]).not.toContain(await create({ mode: '2v2' }));
+});
+
 test('a host runs a limited number of tournaments at once', async () => {
   for (let count = 0; count < MAX_HOSTED; count += 1) await hostTournament(otherHost);
   expect(await otherHost.post('create', tournamentForm())).toMatchObject({
