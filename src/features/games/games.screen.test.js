@@ -192,14 +192,28 @@ test('a latecomer sees who approved, and why teammates moved by different amount
   );
 });
 
-test('history lists games, and a filter that needs a signal says so', async () => {
-  const pages = [{ rows: [aGame({ status: 'Expired' })] }];
-  await renderScreen(GameHistoryScreen, {
+function renderHistory(rows) {
+  const history = { pages: [{ rows }], pageParams: [null] };
+  return renderScreen(GameHistoryScreen, {
     params: { playerId: 'me' },
     players,
-    cached: [[['games', 'history', 'me', undefined, STATUSES], { pages, pageParams: [null] }]],
+    cached: [[['games', 'history', 'me', undefined, STATUSES], history]],
   });
+}
+
+test('history lists games, and a filter that needs a signal says so', async () => {
+  await renderHistory([aGame({ status: 'Expired' })]);
   expect(screen.getByRole('button', { name: /Andre Cole/ })).toHaveTextContent(/21–15Expired/);
   fireEvent.press(screen.getByRole('radio', { name: 'Disputed' }));
   expect(await screen.findByText('No connection')).toBeOnTheScreen();
+});
+
+test('a game that a block cancelled is in the history of its submitter alone', async () => {
+  const blocked = { status: 'Cancelled', cancelReason: 'invalid', cancelDetail: 'blocked' };
+  const rows = [
+    aGame({ ...blocked, courtName: 'Their words' }),
+    myGame({ ...blocked, id: 'mine', courtName: 'My words' }),
+  ];
+  await renderHistory(rows);
+  expect(screen.getByRole('button', { name: /words/ })).toHaveTextContent(/My words/);
 });
