@@ -7,6 +7,7 @@ import { auth } from '../../functions/lib/admin.js';
 import { collection, dataOf } from '../../functions/lib/firestore.js';
 import { createProfile } from '../../functions/players/index.js';
 import { auditPlayer } from '../../functions/stats/audit.js';
+import { unsentGame } from '../../scripts/lib/client.js';
 import { eventually, stored } from './backend.js';
 import { AUSTIN, uniqueName } from './players.js';
 
@@ -26,14 +27,7 @@ export async function enrol(count) {
 }
 
 export const pendingGame = (teamA, teamB, fields) => ({
-  mode: `${teamA.length}v${teamA.length}`,
-  submittedBy: teamA[0].playerId,
-  teamA: teamA.map(({ playerId }) => playerId),
-  teamB: teamB.map(({ playerId }) => playerId),
-  scoreA: 21,
-  scoreB: 15,
-  playedAt: new Date(),
-  status: 'Pending',
+  ...unsentGame(teamA, teamB),
   createdAt: FieldValue.serverTimestamp(),
   ...fields,
 });
