@@ -64,3 +64,70 @@ export function smallTargets(least) {
     .filter((control) => Math.min(control.offsetWidth, control.offsetHeight) < least)
     .map((control) => control.ariaLabel ?? control.textContent);
 }
+
+/** Each word that starts on one line and ends on another, with its whole width in `ems`. */
+export function brokenWords() {
+  const isInline = (element) => getComputedStyle(element).display === 'inline';
+  // A search marks part of a word, so one word can lie in several nodes.
+  const lettersIn = (node) => {
+    if (node instanceof Text) return node.data.split('').map((sign, at) => ({ node, at, sign }));
+    return node instanceof Element && isInline(node) ? lettersOf(node) : [{ sign: ' ' }];
+  };
+  const lettersOf = (element) => [...element.childNodes].flatMap(lettersIn);
+
+  function boxOf({ node, at }) {
+    const range = new Range();
+    range.setStart(node, at);
+    range.setEnd(node, at + 1);
+    return range.getBoundingClientRect();
+  }
+
+  function brokenIn(block) {
+    const letters = lettersOf(block);
+    const em = parseFloat(getComputedStyle(block).fontSize);
+    const text = letters.map(({ sign }) => sign).join('');
+    return [...text.matchAll(/[\p{L}\p{N}]+/gu)].flatMap(({ 0: word, index }) => {
+      const boxes = letters.slice(index, index + word.length).map(boxOf);
+      const ems = boxes.reduce((sum, { width }) => sum + width, 0) / em;
+      return boxes.at(-1).top - boxes[0].top > em / 2 ? { word, ems } : [];
+    });
+  }
+
+  return [...document.body.querySelectorAll('*')]
+    .filter((element) => element.checkVisibility() && !isInline(element))
+    .flatMap(brokenIn);
+}
+
+/** The texts that a limit on their lines cuts short. */
+export function cutTexts() {
+  function isCut(element) {
+    const { textOverflow, webkitLineClamp, fontSize } = getComputedStyle(element);
+    if (webkitLineClamp !== 'none') {
+      return element.scrollHeight - element.clientHeight > parseFloat(fontSize) / 2;
+    }
+    return textOverflow === 'ellipsis' && element.scrollWidth > element.clientWidth;
+  }
+  return [...document.body.querySelectorAll('*')].filter(isCut).map((cut) => cut.textContent);
+}
+
+/** What one-line fields show only in part, with each field's `share` of the window's width. */
+export function clippedValues() {
+  // A date field hides its overflow from scripts, so a copy is left to take the width it needs.
+  function neededWidth(field) {
+    const copy = field.cloneNode(true);
+    copy.value = field.value;
+    copy.style.cssText += 'position:fixed; width:auto; max-width:none; field-sizing:content';
+    field.after(copy);
+    const { offsetWidth } = copy;
+    copy.remove();
+    return offsetWidth;
+  }
+
+  return [...document.querySelectorAll('input:not([type=file]), select')]
+    .filter((field) => field.checkVisibility() && neededWidth(field) > field.offsetWidth + 1)
+    .map((field) => ({
+      shown: field.selectedOptions?.[0].text ?? (field.value || field.placeholder),
+      isTyped: ['text', 'email', 'search'].includes(field.type) && field.value !== '',
+      share: field.offsetWidth / window.innerWidth,
+    }));
+}
