@@ -1,15 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { Icon } from '../../components/Icon.js';
-import { ErrorNotice, Notice } from '../../components/Notice.js';
+import { ErrorNotice } from '../../components/Notice.js';
+import { OnlineButton } from '../../components/OnlineButton.js';
 import { Pill } from '../../components/Pill.js';
 import { Row } from '../../components/Row.js';
 import { Screen } from '../../components/Screen.js';
 import { Stack } from '../../components/Stack.js';
 import { Empty, QueryView } from '../../components/States.js';
-import { useIsOnline } from '../../hooks/useIsOnline.js';
 import { formatDay, formatMoney } from '../../lib/format.js';
 import { showError, showToast } from '../../lib/toast.js';
 import { usePlans, useProStatus, usePurchase, useRestore } from './api.js';
@@ -75,7 +74,6 @@ function PlanChoice({ planId, onChange }) {
 
 function Checkout({ planId }) {
   const { t } = useTranslation('pro');
-  const isOnline = useIsOnline();
   const [purchase, restore] = [usePurchase(), useRestore()];
   const tryRestore = () =>
     restore
@@ -84,23 +82,17 @@ function Checkout({ planId }) {
 
   return (
     <>
-      {isOnline ? (
-        <ErrorNotice error={purchase.error} />
-      ) : (
-        <Notice tone="warning" message={t('needsConnection')} />
-      )}
-      <Button
-        kind="primary"
+      <ErrorNotice error={purchase.error} />
+      <OnlineButton
+        offlineMessage={t('needsConnection')}
         label={t('subscribe')}
         busy={purchase.isPending}
-        disabled={!isOnline}
         onPress={() => purchase.mutate(planId)}
       />
-      <Button
+      <OnlineButton
         kind="link"
         label={t('restore')}
         busy={restore.isPending}
-        disabled={!isOnline}
         onPress={tryRestore}
       />
     </>

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { ErrorNotice } from '../../components/Notice.js';
-import { OnlineButton } from '../wallet/OnlineButton.js';
+import { OnlineButton } from '../../components/OnlineButton.js';
 import { enterTournament } from './api.js';
 
 /** Joins at once where there is no team to pick and no fee to pay. */
@@ -21,6 +21,7 @@ export function JoinButton({ tournament }) {
     <>
       <ErrorNotice error={join.error} />
       <OnlineButton
+        offlineMessage={t('wallet:needsConnection')}
         label={t(hasRoom(tournament) ? 'join' : 'full')}
         disabled={!hasRoom(tournament)}
         busy={join.isPending}

@@ -5,6 +5,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LeaveGuard } from '../../components/LeaveGuard.js';
 import { ErrorNotice, Notice } from '../../components/Notice.js';
+import { OnlineButton } from '../../components/OnlineButton.js';
 import { Screen } from '../../components/Screen.js';
 import { Section } from '../../components/Section.js';
 import { Empty, QueryView } from '../../components/States.js';
@@ -13,7 +14,6 @@ import { formatMoney } from '../../lib/format.js';
 import { useMyId } from '../../lib/session.js';
 import { useCharge } from '../wallet/api.js';
 import { MethodChoice } from '../wallet/MethodChoice.js';
-import { OnlineButton } from '../wallet/OnlineButton.js';
 import { describeProblem } from '../wallet/problems.js';
 import { enterTournament, useTournament } from './api.js';
 import { Lineup } from './Lineup.js';
@@ -58,6 +58,7 @@ function JoinForm({ tournament }) {
       <ErrorNotice error={join.error} />
       {problem && <Notice tone="danger" message={describeProblem(problem)} />}
       <OnlineButton
+        offlineMessage={t('wallet:needsConnection')}
         label={hasFee ? t('pay', { fee: formatMoney(tournament.entryFeeCents) }) : t('enterTeam')}
         disabled={isShortHanded(tournament, { playerIds }) || (hasFee && !methodId)}
         busy={isJoining}

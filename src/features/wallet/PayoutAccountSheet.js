@@ -2,12 +2,12 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorNotice } from '../../components/Notice.js';
+import { OnlineButton } from '../../components/OnlineButton.js';
 import { Sheet } from '../../components/Sheet.js';
 import { Text } from '../../components/Text.js';
 import { formatMoney } from '../../lib/format.js';
 import { claimPrize } from './api.js';
 import { MethodChoice } from './MethodChoice.js';
-import { OnlineButton } from './OnlineButton.js';
 
 /** Payout onboarding, which ends by claiming `payout`. */
 export function PayoutAccountSheet({ payout, onClose }) {
@@ -24,6 +24,7 @@ export function PayoutAccountSheet({ payout, onClose }) {
       <MethodChoice use="receiving" value={methodId} onChange={setMethodId} />
       <ErrorNotice error={claim.error} />
       <OnlineButton
+        offlineMessage={t('needsConnection')}
         label={t('send', { amount: formatMoney(payout.amountCents) })}
         disabled={!methodId}
         busy={claim.isPending}

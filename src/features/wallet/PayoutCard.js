@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button.js';
 import { Card } from '../../components/Card.js';
 import { ErrorNotice, Notice } from '../../components/Notice.js';
+import { OnlineButton } from '../../components/OnlineButton.js';
 import { Pill } from '../../components/Pill.js';
 import { Inline, Stack } from '../../components/Stack.js';
 import { Caption, Text } from '../../components/Text.js';
 import { formatDay, formatMoney, joinFacts } from '../../lib/format.js';
 import { claimPrize } from './api.js';
-import { OnlineButton } from './OnlineButton.js';
 import { PayoutAccountSheet } from './PayoutAccountSheet.js';
 import { describeProblem } from './problems.js';
 
@@ -48,6 +48,7 @@ function Claim({ payout, account, isNext }) {
       )}
       <ErrorNotice error={claim.error} />
       <OnlineButton
+        offlineMessage={t('needsConnection')}
         kind={isNext ? 'primary' : 'secondary'}
         label={t(`claim.${payout.source}`)}
         busy={claim.isPending}
