@@ -25,21 +25,22 @@ export function PlayerStack() {
       initialState={startingState()}
       documentTitle={{ formatter: () => t('appName') }}
     >
-      <Stack.Navigator
-        UNSTABLE_router={keepStackOrder}
-        screenOptions={{ headerShown: false, animation }}
-      >
-        <Stack.Screen name="Tabs" component={Tabs} />
-        {Object.entries(screens).map(([name, { screen, path }]) => (
-          <Stack.Screen
-            key={name}
-            name={name}
-            component={screen}
-            getId={path.includes(':') ? idOf : undefined}
-          />
-        ))}
-      </Stack.Navigator>
-      <NotificationBanner />
+      <NotificationBanner>
+        <Stack.Navigator
+          UNSTABLE_router={keepStackOrder}
+          screenOptions={{ headerShown: false, animation }}
+        >
+          <Stack.Screen name="Tabs" component={Tabs} />
+          {Object.entries(screens).map(([name, { screen, path }]) => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              component={screen}
+              getId={path.includes(':') ? idOf : undefined}
+            />
+          ))}
+        </Stack.Navigator>
+      </NotificationBanner>
       <KnownPeopleSync />
     </NavigationContainer>
   );

@@ -5,6 +5,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../theme/tokens.js';
 import { Backdrop } from './Backdrop.js';
+import { BannerSlot } from './BannerSlot.js';
 import { Header } from './Header.js';
 import { OfflineBanner } from './OfflineBanner.js';
 
@@ -25,13 +26,16 @@ export function Screen({ title, subtitle, headerRight, scroll = true, footer, ch
         {title !== undefined && (
           <Header title={title} subtitle={subtitle} right={headerRight} onBack={goBack} />
         )}
-        {scroll ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={styles.fill}>{children}</View>
-        )}
+        <View style={styles.fill}>
+          {scroll ? (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+          <BannerSlot />
+        </View>
         {footer && <View style={styles.footer}>{footer}</View>}
       </KeyboardAvoidingView>
     </Backdrop>

@@ -2,7 +2,7 @@ import { useLinkTo, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BannerContext } from '../../components/BannerSlot.js';
 import { IconButton } from '../../components/Button.js';
 import { Icon } from '../../components/Icon.js';
 import { Inline } from '../../components/Stack.js';
@@ -19,8 +19,8 @@ const SHOWN_FOR_MS = 5000;
 const isOnScreen = ({ link }, route) =>
   Object.values(route?.params ?? {}).includes(link.split('/').pop());
 
-/** Shows the latest push over the open app. A tap follows its link. */
-export function NotificationBanner() {
+/** Shows the latest push over the screens in `children`. A tap follows its link. */
+export function NotificationBanner({ children }) {
   const navigation = useNavigation();
   const [message, setMessage] = useState(null);
   useNotificationFeed();
@@ -34,16 +34,21 @@ export function NotificationBanner() {
   );
 
   useEffect(() => {
-    const timer = message && setTimeout(() => setMessage(null), SHOWN_FOR_MS);
+    if (!message || message.isHeld) return;
+    const timer = setTimeout(() => setMessage(null), SHOWN_FOR_MS);
     return () => clearTimeout(timer);
   }, [message]);
 
-  return message && <Banner message={message} onDismiss={() => setMessage(null)} />;
+  // Once a keyboard has reached it, it stays, or the focus would vanish with it.
+  const hold = () => setMessage({ ...message, isHeld: true });
+  const banner = message && (
+    <Banner message={message} onFocus={hold} onDismiss={() => setMessage(null)} />
+  );
+  return <BannerContext value={banner}>{children}</BannerContext>;
 }
 
-function Banner({ message: { type, link, actorId, params }, onDismiss }) {
+function Banner({ message: { type, link, actorId, params }, onFocus, onDismiss }) {
   const { t } = useTranslation();
-  const { top } = useSafeAreaInsets();
   const linkTo = useLinkTo();
   const actor = usePlayerName(actorId);
 
@@ -53,9 +58,9 @@ function Banner({ message: { type, link, actorId, params }, onDismiss }) {
   };
 
   return (
-    <Inline role="status" aria-live="polite" style={[styles.banner, { top }]}>
+    <Inline role="status" aria-live="polite" style={styles.banner}>
       <Icon name="notifications-outline" tone="accent" />
-      <Touchable role="link" onPress={open} style={styles.message}>
+      <Touchable role="link" onPress={open} onFocus={onFocus} style={styles.message}>
         <Text variant="label">{t(type, { ...params, actor })}</Text>
       </Touchable>
       <IconButton icon="close" tone="muted" label={t('dismiss')} onPress={onDismiss} />
@@ -67,10 +72,6 @@ const styles = StyleSheet.create({
   message: { flex: 1 },
   banner: {
     ...glow,
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    margin: space.sm,
     padding: space.xs,
     paddingLeft: space.lg,
     borderRadius: radius.card,
