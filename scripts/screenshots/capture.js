@@ -37,13 +37,14 @@ async function settle(page) {
   }).toPass({ intervals: [300], timeout: PATIENCE_MS });
 }
 
-async function open(page, { as, path = '', portal, then }, cast) {
+async function open(page, { as, path = '', portal, first, then }, cast) {
   const filled = (pattern) =>
     pattern.replace(/:(\w+)/g, (_, key) => cast[key].playerId ?? cast[key]);
   if (portal !== undefined && as) {
     const idToken = await cast[as].auth.currentUser.getIdToken();
     await page.request.post(portalUrl('session'), { data: { idToken } });
   }
+  await first?.(page);
   await page.goto(portal === undefined ? `/${filled(path)}` : portalUrl(filled(portal)));
   await settle(page);
   if (!then) return;
@@ -63,8 +64,9 @@ async function show(page, { width, height, unrolled, textScale }) {
 
 /**
  * Saves a scene in each view, and resolves to its faults. A scene opens a `path` of the app or a
- * page of the `portal`, `as` one of the cast, and `then` acts on it. `:key` in an address is that
- * member of the cast. `also` lists optional views, and `readme` names its picture in the README.
+ * page of the `portal`, `as` one of the cast. `first` sets the phone up, and `then` acts on the page.
+ * `:key` in an address is that member of the cast. `also` lists optional views, and `readme` names
+ * its picture in the README.
  */
 export async function capture(browser, scene, cast, options) {
   const context = await browser.newContext(phone(cast[scene.as]));

@@ -22,6 +22,7 @@ const NAMES = [
   'Bartholomew Cummings',
 ];
 const HOME = { city: 'Rancho Santa Margarita', state: 'CA' };
+export const CENTRE = { lat: 33.64, lng: -117.6 };
 const COURT = 'Martin Luther King Jr. Recreation Center';
 const SPEECH =
   'Full court at seven, and bring a light and a dark shirt. If the gym is locked we move outside.';
@@ -72,7 +73,7 @@ export async function seedCrowd() {
   const everyone = [];
   for (const [seat, displayName] of NAMES.entries()) {
     const [north, east] = [Math.cos(2 * seat), Math.sin(2 * seat)].map((way) => (way * seat) / 80);
-    const position = { lat: 33.64 + north, lng: -117.6 + east };
+    const position = { lat: CENTRE.lat + north, lng: CENTRE.lng + east };
     everyone.push(await newPlayer({ displayName, ...HOME, position }));
   }
   const [players, outcast] = [everyone.slice(0, -1), everyone.at(-1)];

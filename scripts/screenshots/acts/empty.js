@@ -1,6 +1,7 @@
 // The first player of a new installation.
+import { goOffline } from '../../../tests/e2e/support/network.js';
 import { newPlayer, newUser } from '../../../tests/support/players.js';
-import { inTurn, press, type } from '../steps.js';
+import { failCalls, inTurn, press, type } from '../steps.js';
 
 export async function seed() {
   return { visitor: await newUser(), rookie: await newPlayer({ displayName: 'Rookie' }) };
@@ -16,6 +17,7 @@ export const scenes = {
   countries: { as: 'visitor', then: press(/^Country:/), also },
   home: rookieAt(''),
   rankings: rookieAt('rankings'),
+  'rankings-error': rookieAt('rankings', { first: failCalls }),
   nearby: rookieAt('nearby'),
   inbox: rookieAt('inbox'),
   'log-game': rookieAt('log', { then: press('Save game'), also }),
@@ -26,12 +28,14 @@ export const scenes = {
   'delete-account': rookieAt('settings', { then: press('Delete account'), also }),
   blocked: rookieAt('settings/blocked'),
   paywall: rookieAt('pro'),
+  'paywall-offline': rookieAt('pro', { then: goOffline }),
   search: rookieAt('new-message', { then: type('Search players', 'W'.repeat(20)) }),
   highlights: rookieAt('highlights'),
   'post-highlight': rookieAt('post-highlight'),
   schedule: rookieAt('schedule'),
   'new-series': rookieAt('new-series', { also }),
   tournaments: rookieAt('tournaments'),
+  'tournaments-offline': rookieAt('', { then: inTurn(goOffline, press('Tournaments')) }),
   wallet: rookieAt('wallet'),
   portal: { as: 'rookie', portal: '' },
   'portal-signed-out': { portal: '' },

@@ -1,7 +1,9 @@
 // Every screen and the main sheets, filled with the longest things that players may type.
 import { aPhoto, pickFile } from '../../../tests/e2e/support/media.js';
 import { goOffline } from '../../../tests/e2e/support/network.js';
-import { inTurn, press, switchTo, type } from '../steps.js';
+import { openDirect, sendMessage } from '../../lib/social.js';
+import { inTurn, locate, press, switchTo, type } from '../steps.js';
+import { CENTRE } from './crowd.js';
 
 export { seedCrowd as seed } from './crowd.js';
 
@@ -9,11 +11,21 @@ const at = (path, then, ...also) => ({ as: 'me', path, then, also });
 const fromMenu = (item) => inTurn(press('Conversation options'), press(item));
 const pickPhoto = async (page) => pickFile(page, 'Choose from library', await aPhoto(page, ''));
 
+async function receiveMessage(page, { rival, host }) {
+  await switchTo('2v2')(page);
+  await sendMessage(rival, await openDirect(rival, host), 'We have next. Can you bring a ball?');
+  // With the focus, the banner stays for every view.
+  await page.getByRole('link', { name: 'We have next' }).focus();
+}
+
 export const scenes = {
   home: at(''),
   rankings: at('rankings'),
   neighbours: at('rankings', press(/^You, rank/)),
-  nearby: at('nearby'),
+  'nearby-radar': { ...at('nearby'), first: (page) => locate(page, CENTRE) },
+  'nearby-city': at('nearby', press(/^Use Rancho/)),
+  // As the host, so that it doesn't also drop onto the scenes being taken beside it.
+  notification: { as: 'host', path: 'log', then: receiveMessage, also: ['keyboard'] },
 
   'log-game': at('games/:verified', press('Rematch'), 'keyboard'),
   'log-game-bench': at('log', switchTo('3v3')),
