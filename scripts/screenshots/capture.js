@@ -3,7 +3,7 @@ import { maxTextScale, typography } from '../../src/theme/tokens.js';
 import { portalUrl } from '../../tests/support/tournaments.js';
 import { phone } from '../lib/browser.js';
 import { accessFaults, layoutFaults } from './faults.js';
-import { hiddenHeight, scaleText } from './inPage.js';
+import { hiddenHeight, redrawn, scaleText } from './inPage.js';
 
 export const FOLDER = '.local/screenshots';
 const README_FOLDER = 'docs/screenshots';
@@ -56,6 +56,7 @@ async function open(page, { as, path = '', portal, first, then }, cast) {
 async function show(page, { width, height, unrolled, textScale }) {
   await page.setViewportSize({ width, height });
   if (textScale) await page.evaluate(scaleText, { scale: textScale, limits: TEXT_LIMITS });
+  await page.evaluate(redrawn);
   const hidden = await page.evaluate(hiddenHeight);
   if (unrolled && hidden > 0) {
     await page.setViewportSize({ width, height: Math.min(height + hidden, TALLEST) });

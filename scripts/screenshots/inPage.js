@@ -12,20 +12,41 @@ export function hiddenHeight() {
 
 /** A phone's text size setting. It leaves alone icons, avatars, drawings and the tab bar. */
 export function scaleText({ scale, limits }) {
-  const measured = [...document.body.querySelectorAll('*')]
-    .filter((element) => !element.closest('[aria-hidden=true], svg, a[role=tab]'))
-    .map((element) => {
-      const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
-      return { element, fontFamily, fontSize, lineHeight };
-    });
-  for (const { element, fontFamily, fontSize, lineHeight } of measured) {
+  const sheet = new CSSStyleSheet();
+  document.adoptedStyleSheets.push(sheet);
+
+  function ruleFor(element) {
+    const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
     const limit = limits.find(
       (style) => style.fontFamily === fontFamily && `${style.fontSize}px` === fontSize,
     );
     const factor = Math.min(scale, limit?.most ?? scale);
-    element.style.fontSize = `calc(${fontSize} * ${factor})`;
-    element.style.lineHeight = `calc(${lineHeight} * ${factor})`;
+    element.dataset.scaled = `${fontSize} ${lineHeight} ${factor}`;
+    return `[data-scaled="${element.dataset.scaled}"] {
+      font-size: calc(${fontSize} * ${factor}) !important;
+      line-height: calc(${lineHeight} * ${factor}) !important;
+    }`;
   }
+
+  function scaleAll() {
+    sheet.replaceSync('');
+    const rules = [...document.body.querySelectorAll('*')]
+      .filter((element) => !element.closest('[aria-hidden=true], svg, a[role=tab]'))
+      .map(ruleFor);
+    sheet.replaceSync([...new Set(rules)].join(''));
+  }
+
+  scaleAll();
+  // The app answers large text with other layouts, whose words must be large too.
+  const changes = { subtree: true, childList: true, attributeFilter: ['style'] };
+  new MutationObserver(scaleAll).observe(document.body, changes);
+}
+
+/** Resolves once the page has been drawn, and has done whatever its new sizes set off. */
+export async function redrawn() {
+  await new Promise(requestAnimationFrame);
+  await new Promise(requestAnimationFrame);
+  await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 1000 }));
 }
 
 /** Words that cross a side of the window, or of a panel that is drawn around them. */
