@@ -40,9 +40,11 @@ section {
 }
 
 .row > .field {
-  flex: 1;
+  flex: 1 1 9em;
 }
 
+/* With large text, a pill or a button drops below rather than squeezing the words. */
+.row:has(> .pill, > button),
 .figures {
   flex-wrap: wrap;
 }
@@ -165,6 +167,7 @@ label,
 }
 
 .score {
+  flex: none;
   width: 4.5rem;
   text-align: center;
 }
