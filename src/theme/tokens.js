@@ -40,6 +40,7 @@ export const size = {
   icon: 22,
   iconLarge: 40,
   pill: 28,
+  day: 36,
   target: 44,
   button: 52,
   row: 60,

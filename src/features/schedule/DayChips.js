@@ -1,8 +1,10 @@
 import { format } from 'date-fns/format';
-import { StyleSheet } from 'react-native';
-import { Chip } from '../../components/Chip.js';
+import { StyleSheet, View } from 'react-native';
+import { AccentFill } from '../../components/AccentFill.js';
 import { Inline, Stack } from '../../components/Stack.js';
-import { size, space } from '../../theme/tokens.js';
+import { Text } from '../../components/Text.js';
+import { Touchable } from '../../components/Touchable.js';
+import { colors, radius, size } from '../../theme/tokens.js';
 import { DAYS_PER_WEEK } from './calendar.js';
 
 /** A week of round chips. `days` are Dates, and `renderNote(day)` goes under each. */
@@ -11,13 +13,7 @@ export function DayChips({ label, days, isChecked, onPress, renderNote }) {
     <Inline role="group" aria-label={label} gap="none" spread wrap style={styles.week}>
       {days.map((day) => (
         <Stack key={day.getDay()} gap="xs" centered>
-          <Chip
-            text={format(day, 'EEEEE')}
-            label={format(day, 'EEEE')}
-            checked={isChecked(day)}
-            onPress={() => onPress(day)}
-            style={styles.chip}
-          />
+          <DayChip day={day} isChecked={isChecked(day)} onPress={() => onPress(day)} />
           {renderNote?.(day)}
         </Stack>
       ))}
@@ -25,8 +21,35 @@ export function DayChips({ label, days, isChecked, onPress, renderNote }) {
   );
 }
 
+/** The disc is smaller than what a thumb can hit, so neighbours never touch. */
+function DayChip({ day, isChecked, onPress }) {
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isChecked}
+      label={format(day, 'EEEE')}
+      onPress={onPress}
+    >
+      <View style={styles.disc}>
+        {isChecked && <AccentFill borderRadius={radius.round} />}
+        <Text variant="label" tone={isChecked ? 'onAccent' : 'text'}>
+          {format(day, 'EEEEE')}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
 const styles = StyleSheet.create({
   // On the narrowest phones, seven thumb-sized chips need the screen's margins too.
   week: { width: '100%', minWidth: DAYS_PER_WEEK * size.target, alignSelf: 'center' },
-  chip: { paddingHorizontal: space.none },
+  disc: {
+    minWidth: size.day,
+    minHeight: size.day,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    backgroundColor: colors.graphite,
+  },
 });
