@@ -12,6 +12,7 @@ import { colors, size } from '../theme/tokens.js';
 import { Button } from './Button.js';
 import { Screen } from './Screen.js';
 import { Empty } from './States.js';
+import { TextRoom } from './TextRoom.js';
 import { Toast } from './Toast.js';
 
 /** What every screen stands on: providers, a phone-width column and the error boundary. */
@@ -22,7 +23,9 @@ export function AppFrame({ children }) {
         <QueryClientProvider client={queryClient}>
           <PaperProvider theme={paperTheme}>
             <StatusBar style="light" />
-            <ErrorBoundary FallbackComponent={Crashed}>{children}</ErrorBoundary>
+            <TextRoom>
+              <ErrorBoundary FallbackComponent={Crashed}>{children}</ErrorBoundary>
+            </TextRoom>
             <Toast />
           </PaperProvider>
         </QueryClientProvider>

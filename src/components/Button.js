@@ -24,7 +24,7 @@ export function Button({ label, kind = 'secondary', icon, busy, disabled, fill, 
       <Text
         variant={kind === 'link' ? 'label' : 'button'}
         tone={tone}
-        centered
+        centered={!icon}
         style={styles.label}
       >
         {label}
@@ -41,7 +41,12 @@ export function IconButton({ icon, tone, style, ...props }) {
   );
 }
 
-const solid = { minHeight: size.button, borderRadius: radius.button, paddingHorizontal: space.md };
+const solid = {
+  minHeight: size.button,
+  borderRadius: radius.button,
+  paddingHorizontal: space.md,
+  paddingVertical: space.sm,
+};
 const graphite = {
   ...solid,
   backgroundColor: colors.graphite,

@@ -3,16 +3,18 @@ import { colors, radius, size, space } from '../theme/tokens.js';
 import { Dot } from './Dot.js';
 import { Inline, Stack } from './Stack.js';
 import { Caption, Text } from './Text.js';
+import { useIsCramped } from './TextRoom.js';
 import { Touchable } from './Touchable.js';
 
 /**
- * A glass panel. With a `title` it shows a muted `overline` above, a `detail` below and `right`
- * beside. A card with `onPress` is one button, so it holds no others.
+ * A glass panel. With a `title` it shows a muted `overline` above, a `detail` below, and `aside`
+ * and `right` as a Row does. A card with `onPress` is one button, so it holds no others.
  */
 export function Card({
   overline,
   title,
   detail,
+  aside,
   right,
   waiting,
   onPress,
@@ -20,6 +22,7 @@ export function Card({
   children,
   ...props
 }) {
+  const isCramped = useIsCramped();
   const Panel = onPress ? Touchable : View;
   return (
     <Panel onPress={onPress} style={[styles.card, style]} {...props}>
@@ -30,9 +33,11 @@ export function Card({
             <Text variant="heading">{title}</Text>
             {Boolean(detail) && <Caption>{detail}</Caption>}
           </Stack>
+          {!isCramped && aside}
           {right}
         </Inline>
       )}
+      {isCramped && aside && <Inline>{aside}</Inline>}
       {children}
       {waiting && <Dot style={styles.dot} />}
     </Panel>
@@ -48,7 +53,7 @@ const styles = StyleSheet.create({
     borderColor: colors.accentHairline,
     backgroundColor: colors.glass,
   },
-  // With large text, `right` drops below rather than squeezing the words.
+  // A wide `aside` drops below rather than squeezing the words.
   words: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
   dot: { position: 'absolute', top: space.sm, right: space.sm },
 });

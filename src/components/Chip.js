@@ -1,9 +1,12 @@
 import { StyleSheet } from 'react-native';
-import { colors, radius, size, space } from '../theme/tokens.js';
+import { colors, size, space } from '../theme/tokens.js';
 import { AccentFill } from './AccentFill.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
+
+// Round at one line, without cutting into the words at two.
+const CORNER = size.target / 2;
 
 /** A small round button. Given `checked`, it is a checkbox. `label` is read in place of `text`. */
 export function Chip({ text, icon, checked, style, ...props }) {
@@ -15,7 +18,7 @@ export function Chip({ text, icon, checked, style, ...props }) {
       style={[styles.chip, !checked && styles.plain, style]}
       {...props}
     >
-      {checked && <AccentFill borderRadius={radius.round} />}
+      {checked && <AccentFill borderRadius={CORNER} />}
       <Text variant="label" tone={tone} style={styles.text}>
         {text}
       </Text>
@@ -31,7 +34,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.xs,
     paddingHorizontal: space.md,
-    borderRadius: radius.round,
+    paddingVertical: space.xs,
+    borderRadius: CORNER,
   },
   plain: { backgroundColor: colors.graphite },
   text: { flexShrink: 1 },

@@ -8,10 +8,10 @@ import { FieldFrame, FieldButton } from './FieldFrame.js';
  * Changes the date or the time of day of `value`, as `mode` says, and keeps the other. They are two
  * fields because Android has no picker for both.
  */
-export function DateField({ label, mode, value, onChange, error, hint, fill }) {
+export function DateField({ label, mode, value, onChange, error, hint }) {
   const picker = { mode, value, onValueChange: (_event, picked) => onChange(picked) };
   return (
-    <FieldFrame label={label} error={error} hint={hint} fill={fill}>
+    <FieldFrame label={label} error={error} hint={hint}>
       {Platform.OS === 'ios' ? (
         <DateTimePicker
           {...picker}

@@ -4,7 +4,7 @@ import { StyleSheet, unstable_createElement as createElement } from 'react-nativ
 import { colors, space, typography } from '../theme/tokens.js';
 import { FieldFrame, fieldStyles } from './FieldFrame.js';
 
-export function DateField({ label, mode, value, onChange, error, hint, fill }) {
+export function DateField({ label, mode, value, onChange, error, hint }) {
   // A half-typed date is no date yet, so the text is held here until the field is left.
   const [typed, setTyped] = useState(null);
   const parts = { date: format(value, 'yyyy-MM-dd'), time: format(value, 'HH:mm') };
@@ -17,7 +17,7 @@ export function DateField({ label, mode, value, onChange, error, hint, fill }) {
   };
 
   return (
-    <FieldFrame label={label} error={error} hint={hint} fill={fill}>
+    <FieldFrame label={label} error={error} hint={hint}>
       {createElement('input', {
         type: mode,
         'aria-label': label,

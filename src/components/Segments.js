@@ -5,10 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import { colors, gradients, radius, size, space } from '../theme/tokens.js';
 import { AccentFill } from './AccentFill.js';
 import { Text } from './Text.js';
+import { useIsCramped } from './TextRoom.js';
 import { Touchable } from './Touchable.js';
+
+// More than this go three to a line, so that none is left on a line of its own.
+const MOST_WORDS_WHEN_CRAMPED = 4;
 
 /** One choice among a few `options` of `{ value, label }`: underlined, or lit in a `boxed` track. */
 export function Segments({ label, options, value, onChange, boxed }) {
+  const isGrid = useIsCramped() && !boxed && options.length > MOST_WORDS_WHEN_CRAMPED;
   const chosenTone = boxed ? 'onAccent' : 'accent';
   const mark = boxed ? (
     <AccentFill borderRadius={radius.field} />
@@ -29,7 +34,7 @@ export function Segments({ label, options, value, onChange, boxed }) {
             role="tab"
             aria-selected={isChosen}
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[styles.segment, isGrid && styles.third]}
           >
             {isChosen && mark}
             <Text variant="label" tone={isChosen ? chosenTone : 'muted'} centered>
@@ -54,5 +59,6 @@ const styles = StyleSheet.create({
   ruled: { borderBottomWidth: size.hairline, borderColor: colors.hairline },
   track: { borderRadius: radius.field, backgroundColor: colors.glass },
   segment: { flexGrow: 1, paddingHorizontal: space.xs },
+  third: { minWidth: '33%' },
   underline: { position: 'absolute', left: 0, right: 0, bottom: -size.hairline, height: size.line },
 });

@@ -52,6 +52,9 @@ export const size = {
   column: 480,
 };
 
+/** The least width, at the normal text size, at which each layout stays side by side. */
+export const room = { row: 300, columns: 340 };
+
 export const opacity = { pressed: 0.7, disabled: 0.45, glow: 0.12 };
 
 export const fonts = {
@@ -84,4 +87,11 @@ export const typography = {
 };
 
 /** Text follows the phone's size setting. Styles that start large stop early, as the system's do. */
-export const maxTextScale = { wordmark: 1, score: 1.2, display: 1.3, figure: 1.3, number: 1.3 };
+export const maxTextScale = {
+  wordmark: 1,
+  score: 1.2,
+  display: 1.2,
+  title: 1.3,
+  figure: 1.3,
+  number: 1.3,
+};

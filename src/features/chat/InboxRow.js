@@ -6,6 +6,7 @@ import { Avatar } from '../../components/Avatar.js';
 import { Card } from '../../components/Card.js';
 import { Inline, Stack } from '../../components/Stack.js';
 import { Caption, Text } from '../../components/Text.js';
+import { useIsCramped } from '../../components/TextRoom.js';
 import { formatDay, formatTimeOfDay } from '../../lib/format.js';
 import { useMyId } from '../../lib/session.js';
 import { usePlayerName } from '../players/labels.js';
@@ -34,6 +35,15 @@ export function InboxRow({ entry, blockedIds, now, onPress }) {
   const preview = usePreview(entry, blockedIds);
   const isUnread = status === 'unread';
   const state = isUnread ? status : lastMessage?.state;
+  const isCramped = useIsCramped();
+  const mark = state && <StateMark state={state} />;
+  const time = (
+    <Caption>
+      {isSameDay(lastMessageAt, now)
+        ? formatTimeOfDay(lastMessageAt)
+        : formatDay(lastMessageAt, now)}
+    </Caption>
+  );
 
   return (
     <Card onPress={onPress} waiting={isUnread}>
@@ -44,11 +54,7 @@ export function InboxRow({ entry, blockedIds, now, onPress }) {
             <Text variant="heading" numberOfLines={2} style={styles.words}>
               {title}
             </Text>
-            <Caption>
-              {isSameDay(lastMessageAt, now)
-                ? formatTimeOfDay(lastMessageAt)
-                : formatDay(lastMessageAt, now)}
-            </Caption>
+            {!isCramped && time}
           </Inline>
           <Inline>
             <Text
@@ -59,8 +65,14 @@ export function InboxRow({ entry, blockedIds, now, onPress }) {
             >
               {preview}
             </Text>
-            {state && <StateMark state={state} />}
+            {!isCramped && mark}
           </Inline>
+          {isCramped && (
+            <Inline spread wrap>
+              {time}
+              {mark}
+            </Inline>
+          )}
         </Stack>
       </Inline>
     </Card>

@@ -5,6 +5,7 @@ import { Card } from '../../components/Card.js';
 import { Pill } from '../../components/Pill.js';
 import { Stack } from '../../components/Stack.js';
 import { Text } from '../../components/Text.js';
+import { useIsCramped } from '../../components/TextRoom.js';
 import { useNow } from '../../hooks/useNow.js';
 import { formatDay, joinFacts } from '../../lib/format.js';
 import { useMyId } from '../../lib/session.js';
@@ -19,6 +20,7 @@ export function GameCard({ game, playerId }) {
   const { t } = useTranslation('games');
   const navigation = useNavigation();
   const [me, now] = [useMyId(), useNow()];
+  const isCramped = useIsCramped();
   const { own, other } = seenBy(game, playerId);
   const name = usePlayerName(other.playerIds[0]);
 
@@ -38,8 +40,8 @@ export function GameCard({ game, playerId }) {
         </Text>
       }
       detail={unsent ? t(`card.unsent.${unsent.decision}`) : isOpen && timeLeft(game, now)}
-      right={
-        <Stack gap="xs" style={styles.result}>
+      aside={
+        <Stack gap="xs" style={isCramped ? styles.resultBelow : styles.resultBeside}>
           <Text variant="figure" tone={ink(own.won ? 'accent' : 'text')}>
             {scoreLine(game, playerId)}
           </Text>
@@ -58,6 +60,13 @@ export function GameCard({ game, playerId }) {
 }
 
 const styles = StyleSheet.create({
-  result: { alignItems: 'flex-end' },
+  resultBelow: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  resultBeside: { alignItems: 'flex-end' },
   unsent: { borderStyle: 'dashed', borderColor: colors.hairline, backgroundColor: colors.none },
 });

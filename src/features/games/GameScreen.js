@@ -3,7 +3,7 @@ import { Screen } from '../../components/Screen.js';
 import { Empty, Unanswered } from '../../components/States.js';
 import { useNow } from '../../hooks/useNow.js';
 import { isDenied } from '../../lib/errors.js';
-import { formatDayAndTime, joinFacts } from '../../lib/format.js';
+import { formatDayAndTime } from '../../lib/format.js';
 import { useMyId } from '../../lib/session.js';
 import { useStoredGame } from './api.js';
 import { choicesOf } from './game/choices.js';
@@ -44,7 +44,7 @@ function Game({ game }) {
   return (
     <Screen
       title={t(game.tournamentMatchId ? 'game.tournamentTitle' : 'game.title', { mode: game.mode })}
-      subtitle={joinFacts(formatDayAndTime(game.playedAt, now), game.courtName)}
+      subtitle={formatDayAndTime(game.playedAt, now)}
       footer={choices.main && <MainAction game={game} choice={choices.main} />}
     >
       <ResultCard game={game} now={now} />

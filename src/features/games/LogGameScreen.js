@@ -1,12 +1,14 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button.js';
 import { ConfirmSheet } from '../../components/ConfirmSheet.js';
 import { Notice } from '../../components/Notice.js';
 import { Screen } from '../../components/Screen.js';
 import { ModeSegments } from '../../components/Segments.js';
 import { useNow } from '../../hooks/useNow.js';
+import { space } from '../../theme/tokens.js';
 import { gameOf } from './drafts.js';
 import { currentDraft, finishDraft } from './draftStore.js';
 import { Matchup } from './log/Matchup.js';
@@ -31,7 +33,12 @@ export function LogGameScreen() {
     <Screen
       title={t(game.correctionOf ? 'log.correctionTitle' : 'log.title')}
       headerRight={
-        <Button kind="link" label={t('log.clear')} onPress={() => setIsClearing(true)} />
+        <Button
+          kind="link"
+          label={t('log.clear')}
+          onPress={() => setIsClearing(true)}
+          style={styles.clear}
+        />
       }
       footer={<SaveBar {...logging} />}
     >
@@ -51,3 +58,5 @@ export function LogGameScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ clear: { paddingRight: space.md } });

@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { FieldFrame } from '../../components/FieldFrame.js';
 import { Inline, Stack } from '../../components/Stack.js';
 import { Text } from '../../components/Text.js';
+import { useIsCramped } from '../../components/TextRoom.js';
 import { colors, glow, maxTextScale, radius, size, space, typography } from '../../theme/tokens.js';
 import { sideTitle } from './labels.js';
 
@@ -12,9 +13,10 @@ import { sideTitle } from './labels.js';
 export const Sides = (props) => <Inline gap="md" style={styles.sides} {...props} />;
 
 function Side({ title, children }) {
+  const variant = useIsCramped() ? 'label' : 'section';
   return (
-    <Stack gap="sm" fill style={styles.side}>
-      <Text variant="section" tone="muted" centered>
+    <Stack gap="sm" fill>
+      <Text variant={variant} tone="muted" centered numberOfLines={1} adjustsFontSizeToFit>
         {title}
       </Text>
       {children}
@@ -73,7 +75,8 @@ function ScoreInput({ controller: { field, fieldState }, ...props }) {
       onBlur={() => setIsFocused(false)}
       inputMode="numeric"
       keyboardAppearance="dark"
-      selectTextOnFocus
+      // On Android, this makes the second digit replace the first.
+      selectTextOnFocus={Platform.OS !== 'android'}
       selectionColor={colors.accent}
       placeholder={isFocused ? '' : '–'}
       placeholderTextColor={colors.muted}
@@ -91,7 +94,6 @@ function ScoreInput({ controller: { field, fieldState }, ...props }) {
 
 const styles = StyleSheet.create({
   sides: { alignItems: 'stretch' },
-  side: { justifyContent: 'flex-end' },
   panel: {
     paddingVertical: space.sm,
     borderRadius: radius.button,

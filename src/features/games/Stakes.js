@@ -3,7 +3,7 @@ import { playersOf } from '@basketball/functions/domain/games.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AccentFill } from '../../components/AccentFill.js';
-import { Figure, FigureRow } from '../../components/Figure.js';
+import { FigureRow } from '../../components/Figure.js';
 import { Stack } from '../../components/Stack.js';
 import { Caption } from '../../components/Text.js';
 import { useMyId } from '../../lib/session.js';
@@ -47,26 +47,18 @@ export function Stakes({ game }) {
           <AccentFill borderRadius={radius.round} />
         </View>
       </View>
-      <FigureRow>
-        <Figure
-          align="center"
-          tone="accent"
-          value={t('stakes.percent', { percent })}
-          label={t('stakes.chance')}
-        />
-        <Figure
-          align="center"
-          tone="success"
-          value={signed(win.after - win.before)}
-          label={t('stakes.win')}
-        />
-        <Figure
-          align="center"
-          tone="danger"
-          value={signed(loss.after - loss.before, false)}
-          label={t('stakes.loss')}
-        />
-      </FigureRow>
+      <FigureRow
+        centered
+        figures={[
+          { tone: 'accent', value: t('stakes.percent', { percent }), label: t('stakes.chance') },
+          { tone: 'success', value: signed(win.after - win.before), label: t('stakes.win') },
+          {
+            tone: 'danger',
+            value: signed(loss.after - loss.before, false),
+            label: t('stakes.loss'),
+          },
+        ]}
+      />
     </Stack>
   );
 }

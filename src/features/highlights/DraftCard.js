@@ -19,7 +19,7 @@ export function DraftCard({ onEdit }) {
     <Card
       overline={t('draft.notPosted')}
       title={caption.trim() || t(`types.${file.type}`)}
-      right={<Pill label={t('draft.label')} tone="warning" />}
+      aside={<Pill label={t('draft.label')} tone="warning" />}
     >
       <ErrorNotice error={failure} />
       <Inline spread wrap>

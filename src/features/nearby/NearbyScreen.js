@@ -83,7 +83,7 @@ function NearbyRow({ player, onPress }) {
       left={<Avatar name={displayName} photoUrl={photoUrl} />}
       title={displayName}
       detail={homeOf(player)}
-      right={
+      aside={
         km !== undefined && (
           <Pill
             tone="accent"

@@ -15,7 +15,7 @@ export function AdSlot() {
       <Card
         title={t('ad.title')}
         detail={t('ad.detail')}
-        right={<Pill label={t('ad.action')} tone="accent" />}
+        aside={<Pill label={t('ad.action')} tone="accent" />}
         onPress={() => navigation.navigate('Paywall')}
       />
     </Section>

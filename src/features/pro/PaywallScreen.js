@@ -42,7 +42,7 @@ export function PaywallScreen() {
           overline={t('subscription')}
           title={t('until', { day: formatDay(expiresAt) })}
           detail={t('noRenewal')}
-          right={<Pill label={t('active')} tone="success" icon="checkmark" />}
+          aside={<Pill label={t('active')} tone="success" icon="checkmark" />}
         />
       ) : (
         <PlanChoice planId={planId} onChange={setPlanId} />

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar.js';
-import { Figure, FigureRow } from '../../components/Figure.js';
+import { FigureRow } from '../../components/Figure.js';
 import { Stack } from '../../components/Stack.js';
 import { Caption, Text } from '../../components/Text.js';
 import { formatCount } from '../../lib/format.js';
@@ -31,11 +31,14 @@ export function ProfileHeader({ player }) {
         </Text>
         <Caption centered>{homeOf(player)}</Caption>
       </Stack>
-      <FigureRow>
-        <Figure align="center" value={count(followerCount)} label={t('followers')} />
-        <Figure align="center" value={count(followingCount)} label={t('following')} />
-        <Figure align="center" value={stars} label={t('sportsmanship')} />
-      </FigureRow>
+      <FigureRow
+        centered
+        figures={[
+          { value: count(followerCount), label: t('followers') },
+          { value: count(followingCount), label: t('following') },
+          { value: stars, label: t('sportsmanship') },
+        ]}
+      />
     </Stack>
   );
 }

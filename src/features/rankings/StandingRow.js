@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AccentFill } from '../../components/AccentFill.js';
-import { Figure } from '../../components/Figure.js';
+import { AsideFigure } from '../../components/Figure.js';
 import { Row } from '../../components/Row.js';
 import { Text } from '../../components/Text.js';
 import { formatCount } from '../../lib/format.js';
@@ -19,9 +19,7 @@ export function StandingRow({ standing, style, ...props }) {
       aria-label={t('row', standing)}
       left={<RankBadge rank={standing.rank} />}
       title={standing.displayName}
-      right={
-        <Figure align="end" tone="accent" value={standing.rating} label={t('record', standing)} />
-      }
+      aside={<AsideFigure tone="accent" value={standing.rating} label={t('record', standing)} />}
       style={[styles.row, isMine && styles.mine, style]}
       {...props}
     />

@@ -35,7 +35,7 @@ export function SeriesCard({ series, onPress }) {
 function ScheduleCard({ entry: { title, court, mode }, when, note, noteIcon, onPress }) {
   const pill = <Pill label={mode} tone="accent" />;
   return (
-    <Card overline={when} title={title} detail={court} right={pill} onPress={onPress}>
+    <Card overline={when} title={title} detail={court} aside={pill} onPress={onPress}>
       {note && (
         <Inline>
           <Icon name={noteIcon} tone="accent" size={size.iconSmall} />

@@ -26,5 +26,5 @@ function BlockedRow({ playerId }) {
   const unblock = (
     <Button kind="link" label={t('unblock')} busy={isSaving} onPress={() => setBlocked(false)} />
   );
-  return <PlayerRow playerId={playerId} right={unblock} />;
+  return <PlayerRow playerId={playerId} aside={unblock} />;
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { QueryView } from '../../components/States.js';
 import { Text } from '../../components/Text.js';
+import { useIsCramped } from '../../components/TextRoom.js';
 import { Touchable } from '../../components/Touchable.js';
 import { colors, radius, size, space } from '../../theme/tokens.js';
 import { useAllModes } from './api.js';
@@ -39,13 +40,14 @@ export function ByMode({ playerId, firstMode, children }) {
 
 function ModeTab({ modeRating, isChosen, onPress }) {
   const { t } = useTranslation('stats');
+  const isCramped = useIsCramped();
   return (
     <Touchable
       role="tab"
       aria-selected={isChosen}
       label={t('standing', { replace: modeRating })}
       onPress={onPress}
-      style={[styles.tab, isChosen && styles.chosen]}
+      style={[styles.tab, isCramped && styles.third, isChosen && styles.chosen]}
     >
       <Text variant="label" tone={isChosen ? 'accent' : 'muted'}>
         {modeRating.mode}
@@ -71,5 +73,6 @@ const styles = StyleSheet.create({
     borderWidth: size.hairline,
     borderColor: colors.none,
   },
+  third: { minWidth: '33%' },
   chosen: { borderColor: colors.accent, backgroundColor: colors.accentWash },
 });

@@ -34,18 +34,18 @@ export function RatingCard() {
       label={t('card.spoken', { standings })}
       onPress={() => navigation.navigate('Stats', { playerId, mode })}
     >
-      <Inline>
-        <Stack gap="none" fill>
+      <Stack gap="none">
+        <Inline spread wrap>
           <Caption>{t('card.title', { mode })}</Caption>
-          <Inline gap="md" wrap>
-            <Text variant="score" tone="accent">
-              {rating}
-            </Text>
-            <Text variant="number">{winLoss(latest)}</Text>
-          </Inline>
-        </Stack>
-        <Pill label={t('title')} icon="chevron-forward" />
-      </Inline>
+          <Pill label={t('title')} icon="chevron-forward" />
+        </Inline>
+        <Inline gap="md" wrap>
+          <Text variant="score" tone="accent">
+            {rating}
+          </Text>
+          <Text variant="number">{winLoss(latest)}</Text>
+        </Inline>
+      </Stack>
       {stats?.streak && <LastTen results={stats.lastTen} />}
       {others.length > 0 && (
         <Inline gap="lg" wrap>

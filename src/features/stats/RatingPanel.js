@@ -7,6 +7,7 @@ import { Card } from '../../components/Card.js';
 import { Inline, Stack } from '../../components/Stack.js';
 import { Empty } from '../../components/States.js';
 import { Caption, Text } from '../../components/Text.js';
+import { useIsCramped } from '../../components/TextRoom.js';
 import { joinFacts } from '../../lib/format.js';
 import { useRank } from '../rankings/api.js';
 import { topPercent } from './labels.js';
@@ -15,6 +16,7 @@ import { isPlayed } from './modes.js';
 /** A mode's rating and rank, over the chart in `children` once there is a game to draw. */
 export function RatingPanel({ modeRating, children }) {
   const { t } = useTranslation('stats');
+  const isCramped = useIsCramped();
   const { mode, rating } = modeRating;
   if (!isPlayed(modeRating)) {
     return (
@@ -35,7 +37,7 @@ export function RatingPanel({ modeRating, children }) {
           <Caption>{t('modeRating', { mode })}</Caption>
           <Text variant="score">{rating}</Text>
         </Stack>
-        <Stack gap="none" style={styles.rank}>
+        <Stack gap="none" style={isCramped ? styles.rankBelow : styles.rankBeside}>
           {gamesLeft > 0 ? <Unranked gamesLeft={gamesLeft} /> : <Rank modeRating={modeRating} />}
         </Stack>
       </Inline>
@@ -78,4 +80,7 @@ function Rank({ modeRating }) {
   );
 }
 
-const styles = StyleSheet.create({ rank: { flexShrink: 1, alignItems: 'flex-end' } });
+const styles = StyleSheet.create({
+  rankBelow: { width: '100%' },
+  rankBeside: { flexShrink: 1, alignItems: 'flex-end' },
+});

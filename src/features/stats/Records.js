@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Icon } from '../../components/Icon.js';
-import { Row } from '../../components/Row.js';
+import { LinkRow } from '../../components/Row.js';
 import { Section } from '../../components/Section.js';
-import { Inline, Stack } from '../../components/Stack.js';
+import { Stack } from '../../components/Stack.js';
 import { Text } from '../../components/Text.js';
 import { formatDay } from '../../lib/format.js';
-import { size } from '../../theme/tokens.js';
 
 const ICONS = {
   peak: 'trending-up-outline',
@@ -25,18 +23,13 @@ export function Records({ stats }) {
     <Section title={t('records.title')}>
       <Stack gap="none">
         {held.map((name) => (
-          <Row
+          <LinkRow
             key={name}
             icon={ICONS[name]}
             title={t(`records.${name}.title`)}
             detail={t(`records.${name}.detail`, { day: formatDay(stats[name].playedAt) })}
             onPress={() => navigation.navigate('Game', { gameId: stats[name].gameId })}
-            right={
-              <Inline>
-                <Text variant="number">{stats[name].value}</Text>
-                <Icon name="chevron-forward" tone="muted" size={size.iconSmall} />
-              </Inline>
-            }
+            aside={<Text variant="number">{stats[name].value}</Text>}
           />
         ))}
       </Stack>

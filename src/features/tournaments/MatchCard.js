@@ -62,5 +62,5 @@ export function MatchCard({ tournament, match, myEntryId }) {
 const styles = StyleSheet.create({
   match: { gap: space.none, paddingTop: space.md, paddingBottom: space.sm },
   mine: { borderColor: colors.accent },
-  side: { minHeight: size.target, paddingVertical: space.none },
+  side: { minHeight: size.target, paddingVertical: space.xs },
 });

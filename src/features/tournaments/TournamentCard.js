@@ -1,9 +1,8 @@
 import { isCash } from '@basketball/functions/domain/tournaments.js';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card.js';
-import { Figure } from '../../components/Figure.js';
+import { FigureRow } from '../../components/Figure.js';
 import { Pill } from '../../components/Pill.js';
-import { Inline } from '../../components/Stack.js';
 import { formatDayAndTime, formatMoney, joinFacts } from '../../lib/format.js';
 
 const TONES = { Open: 'success', Live: 'warning', Completed: 'text', Cancelled: 'muted' };
@@ -16,24 +15,23 @@ export function TournamentCard({ tournament, children, ...props }) {
       overline={joinFacts(mode, formatDayAndTime(startsAt))}
       title={name}
       detail={courtName}
-      right={<Pill label={t(`labels.${status}`)} tone={TONES[status]} />}
+      aside={<Pill label={t(`labels.${status}`)} tone={TONES[status]} />}
       {...props}
     >
-      <Inline spread wrap>
-        <Figure
-          label={t('teams')}
-          value={t('teamCount', { entered: teams.length, most: maxTeams })}
-        />
-        <Figure
-          label={t('fee')}
-          value={isCash(tournament) ? formatMoney(tournament.entryFeeCents) : t('labels.free')}
-        />
-        <Figure
-          tone={isCash(tournament) ? 'accent' : 'muted'}
-          label={t('prizePool')}
-          value={isCash(tournament) ? formatMoney(tournament.prizeCents) : t('noPrize')}
-        />
-      </Inline>
+      <FigureRow
+        figures={[
+          { label: t('teams'), value: t('teamCount', { entered: teams.length, most: maxTeams }) },
+          {
+            label: t('fee'),
+            value: isCash(tournament) ? formatMoney(tournament.entryFeeCents) : t('labels.free'),
+          },
+          {
+            label: t('prizePool'),
+            value: isCash(tournament) ? formatMoney(tournament.prizeCents) : t('noPrize'),
+            tone: isCash(tournament) ? 'accent' : 'muted',
+          },
+        ]}
+      />
       {children}
     </Card>
   );

@@ -22,7 +22,7 @@ export function PaymentHistory() {
           overline={joinFacts(formatDay(createdAt), tournamentName)}
           title={t(`payment.${kind}`, { amount: formatMoney(amountCents) })}
           detail={problem && describeProblem(problem)}
-          right={<Pill label={t(`paymentStatus.${status}`)} tone={TONES[status]} />}
+          aside={<Pill label={t(`paymentStatus.${status}`)} tone={TONES[status]} />}
         />
       )}
     />

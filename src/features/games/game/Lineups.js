@@ -2,7 +2,7 @@ import { PROVISIONAL_GAMES, winChance } from '@basketball/functions/domain/elo.j
 import { teamSize } from '@basketball/functions/domain/modes.js';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Figure } from '../../../components/Figure.js';
+import { AsideFigure } from '../../../components/Figure.js';
 import { Section } from '../../../components/Section.js';
 import { Stack } from '../../../components/Stack.js';
 import { Unanswered } from '../../../components/States.js';
@@ -42,7 +42,7 @@ function Team({ title, playerIds, game, changes = [] }) {
           const rating = game.status === 'Pending' && (
             <Rating playerId={playerId} mode={game.mode} />
           );
-          return <PlayerRow key={playerId} right={rating} {...row} />;
+          return <PlayerRow key={playerId} aside={rating} {...row} />;
         })}
       </Stack>
     </Section>
@@ -71,15 +71,14 @@ function Why({ changes, mode }) {
 function ChangeRow({ change: { won, before, after, k, gamesBefore }, ...row }) {
   const { t } = useTranslation('games');
   const figures = (
-    <Figure
-      align="end"
+    <AsideFigure
       tone={won ? 'success' : 'danger'}
       value={signed(after - before, won)}
       label={t('why.move', { before, after })}
     />
   );
   const pace = t('why.inPlay', { game: gamesBefore + 1, k });
-  return <PlayerRow detail={pace} right={figures} {...row} />;
+  return <PlayerRow detail={pace} aside={figures} {...row} />;
 }
 
 function Rating({ playerId, mode }) {

@@ -14,12 +14,17 @@ import { statusAt } from '../sides.js';
 import { Stakes } from '../Stakes.js';
 import { GameStatus } from '../GameStatus.js';
 
-/** The scoreboard, where the game stands, and what it means for your rating. */
+/** The court, the scoreboard, where the game stands, and what it means for your rating. */
 export function ResultCard({ game, now }) {
   const sides = titledSides(game, useMyId());
   const status = statusAt(game, now);
   return (
     <Card>
+      {Boolean(game.courtName) && (
+        <Text variant="label" centered>
+          {game.courtName}
+        </Text>
+      )}
       <Sides>
         {sides.map((side) => (
           <Score key={side.title} {...side} />

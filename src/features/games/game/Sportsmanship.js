@@ -37,7 +37,7 @@ export function Sportsmanship({ game }) {
         <Card
           overline={t('sportsmanship.title')}
           title={t('sportsmanship.ask', { count: unrated.length, name: unrated[0].displayName })}
-          right={<Pill action icon="star" label={t('sportsmanship.rate')} />}
+          aside={<Pill action icon="star" label={t('sportsmanship.rate')} />}
           onPress={() => setAsked(unrated)}
         />
       )}

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card.js';
+import { Columns } from '../../../components/Columns.js';
 import { PlayerPickerSheet } from '../../players/picker/PlayerPickerSheet.js';
-import { ScoreFields, Sides } from '../Scoreboard.js';
+import { ScoreFields } from '../Scoreboard.js';
 import { Stakes } from '../Stakes.js';
 import { Bench } from './Bench.js';
 import { TeamSlots } from './TeamSlots.js';
@@ -26,11 +27,11 @@ export function Matchup(props) {
     <>
       <Card>
         <ScoreFields form={form} mode={game.mode} own="scoreA" other="scoreB" autoFocus={areFull} />
-        <Sides>
+        <Columns>
           {teams.map((team) => (
             <TeamSlots key={team.side} team={team} onAdd={() => setSearchedSide(team.side)} />
           ))}
-        </Sides>
+        </Columns>
         {areFull && <Stakes game={game} />}
       </Card>
       <Bench teams={teams} />

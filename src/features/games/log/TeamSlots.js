@@ -4,6 +4,7 @@ import { FieldFrame } from '../../../components/FieldFrame.js';
 import { Icon } from '../../../components/Icon.js';
 import { Stack } from '../../../components/Stack.js';
 import { Text } from '../../../components/Text.js';
+import { useIsCramped } from '../../../components/TextRoom.js';
 import { Touchable } from '../../../components/Touchable.js';
 import { useMyId } from '../../../lib/session.js';
 import { colors, radius, size, space } from '../../../theme/tokens.js';
@@ -12,8 +13,10 @@ import { usePlayerName } from '../../players/labels.js';
 /** One side's column: its players, whom a tap takes off, and a slot for each one missing. */
 export function TeamSlots({ team: { side, title, playerIds, vacancies, error, remove }, onAdd }) {
   const { t } = useTranslation('games');
+  // Stacked, a team is no longer under the title of its score.
+  const isStacked = useIsCramped('columns');
   return (
-    <FieldFrame fill error={error}>
+    <FieldFrame label={isStacked && title} error={error}>
       <Stack gap="xs" role="group" aria-label={title}>
         {playerIds.map((playerId) => (
           <TakenSlot key={playerId} playerId={playerId} onRemove={() => remove(playerId)} />
@@ -65,6 +68,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.xs,
     paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
     borderRadius: radius.field,
     backgroundColor: colors.graphite,
   },

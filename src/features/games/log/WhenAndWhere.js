@@ -2,6 +2,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button.js';
 import { Chip } from '../../../components/Chip.js';
+import { Columns } from '../../../components/Columns.js';
 import { DateField } from '../../../components/DateField';
 import { FieldFrame } from '../../../components/FieldFrame.js';
 import { Inline, Stack } from '../../../components/Stack.js';
@@ -15,7 +16,6 @@ export function WhenAndWhere({ form: { control, setValue }, game, knownGames }) 
   const { t } = useTranslation('games');
   const { field, fieldState } = useController({ control, name: 'playedAt' });
   const when = {
-    fill: true,
     value: new Date(game.playedAt),
     onChange: (picked) => field.onChange(picked.getTime()),
   };
@@ -28,10 +28,10 @@ export function WhenAndWhere({ form: { control, setValue }, game, knownGames }) 
   return (
     <>
       <FieldFrame error={fieldState.error?.message}>
-        <Inline gap="md">
+        <Columns>
           <DateField mode="date" label={t('log.date')} {...when} />
           <DateField mode="time" label={t('log.time')} {...when} />
-        </Inline>
+        </Columns>
         {field.value !== null && (
           <Button kind="link" label={t('log.useNow')} onPress={() => field.onChange(null)} />
         )}

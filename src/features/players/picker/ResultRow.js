@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Avatar } from '../../../components/Avatar.js';
 import { Button } from '../../../components/Button.js';
-import { Figure } from '../../../components/Figure.js';
+import { AsideFigure } from '../../../components/Figure.js';
 import { Icon } from '../../../components/Icon.js';
 import { Row } from '../../../components/Row.js';
-import { Inline } from '../../../components/Stack.js';
 import { joinFacts } from '../../../lib/format.js';
 import { colors, space } from '../../../theme/tokens.js';
 import { playerQuery } from '../api.js';
@@ -34,7 +33,7 @@ export function ResultRow({ person, isTyping, isBlocked, isActive, isChecked, on
     detail,
     style: [styles.row, isActive && styles.active],
   };
-  if (isBlocked) return <Row {...look} right={<UnblockButton person={person} />} />;
+  if (isBlocked) return <Row {...look} aside={<UnblockButton person={person} />} />;
 
   const isCheckbox = isChecked !== undefined;
   return (
@@ -44,16 +43,14 @@ export function ResultRow({ person, isTyping, isBlocked, isActive, isChecked, on
       aria-checked={isChecked}
       label={joinFacts(displayName, detail, bestRating && t('bestRating', bestRating))}
       onPress={onPress}
+      aside={bestRating && <AsideFigure value={bestRating.rating} label={bestRating.mode} />}
       right={
-        <Inline gap="md">
-          {bestRating && <Figure align="end" value={bestRating.rating} label={bestRating.mode} />}
-          {isCheckbox && (
-            <Icon
-              name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
-              tone={isChecked ? 'accent' : 'muted'}
-            />
-          )}
-        </Inline>
+        isCheckbox && (
+          <Icon
+            name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
+            tone={isChecked ? 'accent' : 'muted'}
+          />
+        )
       }
     />
   );
