@@ -7,15 +7,15 @@ import { EXPIRED, isOverdue } from './outcomes.js';
 import { gameOf } from './refs.js';
 import { closeIfPending } from './settle.js';
 
-const inLastDayOrLate = () =>
+const inLastDayOrLate = (now) =>
   collection('games')
     .where('status', '==', 'Pending')
-    .where('createdAt', '<=', new Date(Date.now() - ANSWER_WITHIN + REMIND_WITH_LEFT))
+    .where('createdAt', '<=', new Date(now - ANSWER_WITHIN + REMIND_WITH_LEFT))
     .orderBy('createdAt');
 
-async function expireOrRemind(snapshot) {
+async function expireOrRemind(snapshot, now) {
   const game = gameOf(snapshot);
-  if (isOverdue(game, Date.now())) {
+  if (isOverdue(game, now)) {
     await closeIfPending(game.id, EXPIRED);
   } else if (!game.remindedAt) {
     await remindOpponents(game);
