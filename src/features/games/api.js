@@ -35,8 +35,9 @@ export function useGameHistory({ playerId, mode, statuses }) {
   const inMode = mode ? [where('mode', '==', mode)] : [];
   const filter = and(onEitherTeam(playerId), withStatus(...statuses), ...inMode);
   const queryKey = ['games', 'history', playerId, mode, statuses];
+  const { data: results } = useMyGames('results');
   // The other side may answer one of your games while the list is open.
-  useRefreshOnChange(queryKey, useMyGames('results').data?.[0]?.closedAt);
+  useRefreshOnChange(queryKey, results && (results[0]?.closedAt ?? null));
   const isListed = (game) => !isUnwanted(game) || game.submittedBy === playerId;
   return usePagedQuery({
     queryKey,
