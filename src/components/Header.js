@@ -39,7 +39,7 @@ export function Header({ title, subtitle, right, onBack }) {
           {right}
         </Inline>
       </Inline>
-      {isCramped && secondLine}
+      {isCramped && <View style={centered && styles.pushedLine}>{secondLine}</View>}
     </View>
   );
 }
@@ -47,6 +47,7 @@ export function Header({ title, subtitle, right, onBack }) {
 const styles = StyleSheet.create({
   pushed: { padding: space.xs },
   pushedWords: { paddingVertical: space.xs },
+  pushedLine: { paddingHorizontal: space.md },
   first: { padding: space.lg, paddingBottom: space.sm },
   right: { minWidth: size.target, minHeight: size.target },
 });

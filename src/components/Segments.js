@@ -34,7 +34,7 @@ export function Segments({ label, options, value, onChange, boxed }) {
             role="tab"
             aria-selected={isChosen}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isGrid && styles.third]}
+            style={[styles.segment, isGrid && styles.threeToALine]}
           >
             {isChosen && mark}
             <Text variant="label" tone={isChosen ? chosenTone : 'muted'} centered>
@@ -59,6 +59,6 @@ const styles = StyleSheet.create({
   ruled: { borderBottomWidth: size.hairline, borderColor: colors.hairline },
   track: { borderRadius: radius.field, backgroundColor: colors.glass },
   segment: { flexGrow: 1, paddingHorizontal: space.xs },
-  third: { minWidth: '33%' },
+  threeToALine: { minWidth: '26%' },
   underline: { position: 'absolute', left: 0, right: 0, bottom: -size.hairline, height: size.line },
 });

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button.js';
 import { QueryList } from '../../components/QueryList.js';
 import { Screen } from '../../components/Screen.js';
 import { Segments } from '../../components/Segments.js';
-import { Stack } from '../../components/Stack.js';
 import { Empty } from '../../components/States.js';
+import { space } from '../../theme/tokens.js';
 import { usePayoutAccount, usePayouts } from './api.js';
 import { PaymentHistory } from './PaymentHistory.js';
 import { PayoutCard } from './PayoutCard.js';
@@ -19,10 +20,10 @@ export function WalletScreen() {
   const options = PARTS.map((value) => ({ value, label: t(`parts.${value}`) }));
   return (
     <Screen title={t('title')} scroll={false}>
-      <Stack gap="sm" fill>
+      <View style={styles.parts}>
         <Segments label={t('title')} options={options} value={part} onChange={setPart} />
-        {part === 'prizes' ? <Prizes /> : <PaymentHistory />}
-      </Stack>
+      </View>
+      {part === 'prizes' ? <Prizes /> : <PaymentHistory />}
     </Screen>
   );
 }
@@ -52,3 +53,7 @@ function Prizes() {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  parts: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+});
