@@ -28,7 +28,8 @@ test('acceptance 10: a winner claims half of a 10000-cent prize, and sees it pai
   await field(portal, 'Name').fill(name);
   expect(portal.url()).toBe(portalUrl());
   await field(portal, 'Court').fill('Rucker Park');
-  await field(portal, 'Start time').fill(new Date(Date.now() + DAY).toISOString().slice(0, 16));
+  await field(portal, 'Date').fill(new Date(Date.now() + 2 * DAY).toISOString().slice(0, 10));
+  await field(portal, 'Start time').fill('18:45');
   await field(portal, 'Mode').selectOption('2v2');
   await field(portal, 'Entry').selectOption('Cash');
   await field(portal, 'Fee per team').fill('50,00');
@@ -38,6 +39,7 @@ test('acceptance 10: a winner claims half of a 10000-cent prize, and sees it pai
   await field(portal, 'Fee per team').fill('$50');
   await button(portal, 'Create tournament').click();
   await expect(portal.getByRole('heading', { name })).toBeVisible();
+  await expect(portal.locator('time')).toContainText(/6:45\sPM/);
   const tournamentId = new URL(portal.url()).searchParams.get('id');
 
   const app = await openApp(captain, '/tournaments');

@@ -29,7 +29,9 @@ function createForm() {
   return form('create', {}, [
     input('name', label),
     input('courtName', label),
-    input('startsAt', html`required type="datetime-local"`),
+    // One field for both can't wrap, so a narrow phone would cut it. They are sent as one.
+    field('startDate', html`<input id="startDate" required type="date" />`),
+    input('startsAt', html`required type="time"`),
     html`<div class="columns">${select('mode', MODES)} ${select('maxTeams', BRACKET_SIZES)}</div>`,
     select('entryType', ENTRY_TYPES, (type) => t(`entryType.${type}`)),
     input('entryFee', html`inputmode="decimal"`, t('feeHint', FEE_CENTS)),

@@ -81,13 +81,6 @@ button {
     sans-serif;
 }
 
-/* A date with its time can't wrap, and must still fit a narrow phone when text is large. */
-@media (width < 360px) {
-  [type='datetime-local'] {
-    font-size: 0.875rem;
-  }
-}
-
 button {
   border-radius: var(--radius-button);
   font-size: 0.875rem;

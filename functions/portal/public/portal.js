@@ -35,8 +35,8 @@ function ask(question) {
   });
 }
 
-const valueOf = ({ type, value }) =>
-  type === 'datetime-local' ? new Date(value).getTime() : value;
+const valueOf = ({ name, value, form }) =>
+  name === 'startsAt' ? new Date(`${form.elements.startDate.value}T${value}`).getTime() : value;
 
 const typedInto = (form) =>
   Object.fromEntries(
