@@ -1,7 +1,7 @@
 import { nameIdentity } from '../names.js';
 import { foldName, rotated } from './fold.js';
 import { MIN_INSIDE_LETTERS } from './match.js';
-import { MIN_SLIP_LETTERS } from './slips.js';
+import { MIN_SLIP_LETTERS, likeliestSlip } from './slips.js';
 
 /** A key that lists this many players takes no more. They are found by their rarer keys. */
 export const KEY_CAPACITY = 100;
@@ -10,6 +10,7 @@ const HEAD = 3;
 const LONG_GRAM = 5;
 const GRAMS_READ = 4;
 const WORDS_READ = 2;
+const CORRECTIONS_READ = 3;
 const SLIP_PARTS = 3;
 // One character can romanise to a dozen letters, and a name's keys must fit in one transaction.
 const MAX_GRAMS = 30;
@@ -84,19 +85,25 @@ const spreadOver = (items, count) =>
     ? items
     : upTo(count).map((step) => items[Math.round((step * (items.length - 1)) / (count - 1))]);
 
+/** The keys of every spelling that is one slip from the query. */
+export function slipKeysOfQuery({ letters, native }) {
+  const typed = native?.letters ?? letters;
+  const changes = typed.length < MIN_SLIP_LETTERS ? [] : [-1, 0, 1];
+  return changes.flatMap((change) => slipKeys(typed, typed.length + change));
+}
+
 /** The keys to read for a folded query. However long it is, there are at most 20. */
-export function keysOfQuery({ written, letters, words, native }) {
+export function keysOfQuery(query) {
+  const { written, letters, words } = query;
   const longestWords = [...words].sort((a, b) => b.length - a.length).slice(0, WORDS_READ);
   const gramSize = letters.length < LONG_GRAM ? MIN_INSIDE_LETTERS : LONG_GRAM;
-  const typed = native?.letters ?? letters;
-  const slips = typed.length < MIN_SLIP_LETTERS ? [] : [-1, 0, 1];
   const keys = [
     exactKey(written),
-    startKeyOfQuery({ letters }),
+    startKeyOfQuery(query),
     ...shortWordKeys([letters]),
     ...pairKeys(longestWords.map(headOf)),
     ...spreadOver(gramKeys(letters, gramSize), GRAMS_READ),
-    ...slips.flatMap((change) => slipKeys(typed, typed.length + change)),
+    ...slipKeysOfQuery(query),
   ];
   return [...new Set(keys)];
 }
@@ -113,3 +120,14 @@ export const keysOfBeginning = ({ letters }) => [
 /** The key that finds the searcher's neighbours, however common their name is elsewhere. */
 export const homeKeyOfQuery = ({ letters }, home) =>
   homeKey(home, letters.length < HEAD ? letters[0] : headOf(letters));
+
+/**
+ * Jessica alone shares all her slip keys with every Jessica Brown. Once those have filled them,
+ * their `entries` show what "jesica" meant, which gives her exact key.
+ */
+export function correctedKeysOfQuery(query, entries) {
+  const isOneSlipAway = (word) => likeliestSlip(query, word)?.length === word.letters.length;
+  const words = new Set(entries.flatMap(({ displayName }) => displayName.split(' ')));
+  const keys = [...words].filter((word) => isOneSlipAway(foldName(word))).map(exactKey);
+  return [...new Set(keys)].sort().slice(0, CORRECTIONS_READ);
+}

@@ -1,6 +1,13 @@
 import { positionOf } from './entries.js';
 import { foldQuery } from './fold.js';
-import { homeKeyOfQuery, keysOfBeginning, keysOfQuery, startKeyOfQuery } from './keys.js';
+import {
+  correctedKeysOfQuery,
+  homeKeyOfQuery,
+  keysOfBeginning,
+  keysOfQuery,
+  slipKeysOfQuery,
+  startKeyOfQuery,
+} from './keys.js';
 import { alphabeticalRankOf, byRank, rankOf } from './rank.js';
 
 export const PAGE_SIZE = 15;
@@ -14,16 +21,20 @@ const ranked = (entries, rank) =>
 
 const onceEach = (entries) => [...new Map(entries.map((one) => [one.playerId, one])).values()];
 
-/** Reads the query's keys, and goes to the city and the alphabet only for whom those may lack. */
+/** Reads the query's keys, and goes to rarer keys and the alphabet only for whom those may lack. */
 async function gather(index, query, after) {
   const { home, entries, wholeKeys } = await index.lookUp(keysOfQuery(query));
-  const hasNeighbours = wholeKeys.includes(startKeyOfQuery(query));
-  const hasBeginnings = keysOfBeginning(query).some((key) => wholeKeys.includes(key));
-  const [neighbours, stretch] = await Promise.all([
-    hasNeighbours ? { entries: [] } : index.lookUp([homeKeyOfQuery(query, home)]),
+  const isWhole = (key) => wholeKeys.includes(key);
+  const rarerKeys = [
+    ...(isWhole(startKeyOfQuery(query)) ? [] : [homeKeyOfQuery(query, home)]),
+    ...(slipKeysOfQuery(query).every(isWhole) ? [] : correctedKeysOfQuery(query, entries)),
+  ];
+  const hasBeginnings = keysOfBeginning(query).some(isWhole);
+  const [more, stretch] = await Promise.all([
+    rarerKeys.length > 0 ? index.lookUp(rarerKeys) : { entries: [] },
     hasBeginnings ? [] : index.between(after, query.letters + AFTER_ALL, PAGE_SIZE + 1),
   ]);
-  return { home, listed: onceEach([...neighbours.entries, ...entries]), stretch };
+  return { home, listed: onceEach([...more.entries, ...entries]), stretch };
 }
 
 /** The best entries after `lastRank`, and the last of the alphabet that needn't be read again. */

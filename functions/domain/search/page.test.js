@@ -79,6 +79,19 @@ test.each([
 });
 
 test.each([
+  ['jesica', 'Jessica'],
+  ['dessica', 'Jessica'],
+  ['faid', 'Fadi'],
+  ['nooel', 'Noël'],
+])(
+  '%s finds %s first, after more players with that first name than a key holds',
+  async (typed, name) => {
+    const index = indexOf([...many(2 * KEY_CAPACITY, `${name} Brown`), name]);
+    expect((await findPage(index, typed)).entries[0].displayName).toBe(name);
+  },
+);
+
+test.each([
   ['王伟明', '王维明'],
   ['Noël Baptiste', 'Noel Baptiste'],
 ])('%s and %s fold alike, and each is first as it is written', async (...names) => {
