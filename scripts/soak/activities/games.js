@@ -61,7 +61,9 @@ async function takeOpenGame(step) {
   return step.league.openGames.shift();
 }
 
-function answer({ send }, game, decision, seat = 0) {
+function answer({ send }, game, wish, seat = 0) {
+  // A host's result can be disputed, but not withdrawn.
+  const decision = wish === 'withdraw' && game.tournamentMatchId ? 'dispute' : wish;
   const playerId = decision === 'withdraw' ? game.submittedBy : game.teamB.at(seat);
   return send(playerId, 'answer', LANE, { gameId: game.id, decision, game });
 }
