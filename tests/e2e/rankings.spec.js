@@ -25,7 +25,9 @@ test('acceptance 6: a player is on the 2v2 Global board after a fifth verified g
   const play = () => playGame([player, partner], rivals);
   for (let games = 0; games < 4; games += 1) await play();
 
-  const page = await openApp(player, '/rankings');
+  const page = await openApp(player);
+  await expect(text(page, player.displayName)).toBeVisible();
+  await tab(page, 'Rankings').click();
   await filterBy(page, '2v2');
   await expect(text(page, 'No ranked players here yet.')).toBeVisible();
   await button(page, 'See the Global board').click();
@@ -50,6 +52,25 @@ test('an approval that lands while the board is loading is not missed', async ({
   await playGame([player], [rival]);
   await savedOnDevice(page, ':1016');
   await route.fulfill({ response: outdated });
+  await expect(pinnedRow(page)).toContainText('4 more games to be ranked');
+});
+
+test('an approval that lands before your own profile has loaded is not missed', async ({
+  openApp,
+}) => {
+  const [player, rival] = await newPlayers(2);
+  const page = await openApp(player, 'about:blank');
+  let release;
+  const approved = new Promise((resolve) => (release = resolve));
+  await page.route('**/Listen/channel*', async (route) => {
+    if (route.request().postData()?.includes(`players%2F${player.playerId}`)) await approved;
+    await route.continue();
+  });
+  await page.goto('/rankings');
+  await expect(pinnedRow(page)).toContainText('0-0');
+
+  await playGame([player], [rival]);
+  release();
   await expect(pinnedRow(page)).toContainText('4 more games to be ranked');
 });
 

@@ -11,10 +11,12 @@ import { BoardHeading } from './BoardHeading.js';
 import { NeighboursSheet } from './NeighboursSheet.js';
 import { PinnedRow } from './PinnedRow.js';
 import { StandingRow } from './StandingRow.js';
+import { useCatchUp } from './useCatchUp.js';
 
-export function Board({ filters }) {
+export function Board({ filters, myRating }) {
   const navigation = useNavigation();
   const board = useBoard(filters);
+  useCatchUp(board, myRating);
   const pull = useMutation({ mutationFn: () => board.refetch() });
   const [showsNeighbours, setShowsNeighbours] = useState(false);
 

@@ -6,7 +6,6 @@ import { useRefreshOnChange } from '../../hooks/useRefreshOnChange.js';
 import { accountStore } from '../../lib/accountStore.js';
 import { call } from '../../lib/call.js';
 import { keptOnDevice } from '../../lib/queryClient.js';
-import { useMe } from '../players/api.js';
 import { locateViewer } from '../players/locateViewer.js';
 import { joinPages } from './pages.js';
 
@@ -25,14 +24,10 @@ async function fetchPage(filters, previous) {
 }
 
 /** An infinite query of `{ rows, me, region, centre, readAt }`. */
-export function useBoard({ mode, scope }) {
-  const queryKey = ['directory', 'board', mode, scope];
-  const { data: me } = useMe();
-  // An opponent may approve your game while you watch the board.
-  useRefreshOnChange(queryKey, me && (me.ratings?.[mode] ?? null));
-  return useRefetchOnReturn(
+export const useBoard = ({ mode, scope }) =>
+  useRefetchOnReturn(
     usePagedQuery({
-      queryKey,
+      queryKey: ['directory', 'board', mode, scope],
       queryFn: ({ pageParam }) => fetchPage({ mode, scope }, pageParam),
       initialPageParam: null,
       getNextPageParam: ({ centre, nextCursor }) => nextCursor && { centre, cursor: nextCursor },
@@ -40,7 +35,6 @@ export function useBoard({ mode, scope }) {
       ...alwaysChecked,
     }),
   );
-}
 
 /** A query of the `rows` around your own, with their `readAt`. */
 export const useNeighbours = ({ mode, scope }) =>
