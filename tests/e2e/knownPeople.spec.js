@@ -1,4 +1,5 @@
 import { doc } from '../../functions/lib/firestore.js';
+import { stored } from '../support/backend.js';
 import { AUSTIN, newPlayers } from '../support/players.js';
 import { block } from '../support/social.js';
 import { follow } from '../support/ties.js';
@@ -24,9 +25,10 @@ test('a restart downloads only the lists that have changed', async ({ openApp })
   await savedOnDevice(page, idol.displayName);
   await page.goto('about:blank');
   await listQuietly(me, unsent);
+  await block(me, foe);
+  await expect.poll(() => stored(`knownPeople/${me.playerId}_blocked`)).not.toBeNull();
 
   await page.goto('/new-message');
-  await block(me, foe);
   await savedOnDevice(page, foe.displayName);
   await expect(resultFor(page, idol)).toBeVisible();
   expect(await deviceStorage(page)).not.toContain(unsent.displayName);
@@ -48,7 +50,8 @@ test('lists and a device from before revisions open whole, and stay current', as
 
   await page.goto('/new-message');
   await savedOnDevice(page, second.displayName);
-  await page.reload();
   await follow(me, third);
+  await savedOnDevice(page, third.displayName);
+  await page.reload();
   for (const known of [third, second, first]) await expect(resultFor(page, known)).toBeVisible();
 });

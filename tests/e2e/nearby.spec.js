@@ -27,9 +27,9 @@ test('Nearby lists the closest first, sends only a rounded position, and lets yo
   const { players } = await near.call('getNearby', near.position);
   expect(players[0]).toMatchObject({ playerId: player.playerId, lat: 43.62, lng: -116.2 });
 
+  await near.call('updateProfile', { city: 'Eagle' });
   await text(page, near.displayName).click();
   await expect(page).toHaveURL(`/players/${near.playerId}`);
-  await near.call('updateProfile', { city: 'Eagle' });
   await savedOnDevice(page, 'Eagle');
   expect(await deviceStorage(page)).not.toContain(`:${near.position.lat}`);
 });
