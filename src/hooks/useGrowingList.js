@@ -22,10 +22,12 @@ export function useGrowingList(queryKey, firstSize, listOf) {
   });
   const isGrowing = data !== undefined && dataUpdatedAt === 0;
 
+  // The key is a new array on each render, so the effect compares its text.
+  const keyJson = JSON.stringify(queryKey);
   // Only the first rows are kept on the device, and their own listener has ended.
   useEffect(() => {
-    if (size > firstSize) queryClient.setQueryData(queryKey, data?.slice(0, firstSize));
-  }, [queryKey, firstSize, size, data]);
+    if (size > firstSize) queryClient.setQueryData(JSON.parse(keyJson), data?.slice(0, firstSize));
+  }, [keyJson, firstSize, size, data]);
 
   return {
     data,
