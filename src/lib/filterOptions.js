@@ -15,12 +15,15 @@ const fold = (text) =>
  */
 export function filterOptions(options, typed) {
   const wanted = fold(typed);
-  const namesOf = ({ label, aliases = [] }) => [label, ...aliases].map(fold);
+  const folded = options.map((option) => ({
+    option,
+    names: [option.label, ...(option.aliases ?? [])].map(fold),
+  }));
   const tests = [
-    ({ value }) => fold(value) === wanted,
-    (option) => namesOf(option).includes(wanted),
-    (option) => namesOf(option).some((name) => name.startsWith(wanted)),
-    (option) => namesOf(option).some((name) => name.includes(wanted)),
+    ({ option }) => fold(option.value) === wanted,
+    ({ names }) => names.includes(wanted),
+    ({ names }) => names.some((name) => name.startsWith(wanted)),
+    ({ names }) => names.some((name) => name.includes(wanted)),
   ];
-  return [...new Set(tests.flatMap((test) => options.filter(test)))];
+  return [...new Set(tests.flatMap((test) => folded.filter(test)))].map(({ option }) => option);
 }
